@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+export const LeafletMapContext = createContext(null);
+
+export const toLatLng = ({ latitude, longitude }) => [latitude, longitude];
