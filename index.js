@@ -1,0 +1,15 @@
+import { createElement } from 'react';
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { createNativePlatform } from './native/createNativePlatform';
+import { registerNotificationHandlers } from './native/notifications';
+import App from './src/App';
+
+const platform = createNativePlatform();
+
+function Root() {
+  return createElement(App, { platform });
+}
+
+registerNotificationHandlers();
+AppRegistry.registerComponent(appName, () => Root);

@@ -1,0 +1,48 @@
+import { API_URL, SENTRY_DSN } from '@env';
+import MapView, { Marker, Polygon, Polyline } from 'react-native-maps';
+import { io } from 'socket.io-client';
+import { createConfig } from './config';
+import { crashReporter } from './crashReporter';
+import DatePicker from './DatePicker';
+import { files } from './files';
+import { geolocation } from './geolocation';
+import { haptics } from './haptics';
+import { images } from './images';
+import { keyValueStorage } from './keyValueStorage';
+import { getDeviceLanguage } from './language';
+import { links } from './links';
+import { createNetwork } from './network';
+import { notifications } from './notifications';
+import { permissions } from './permissions';
+import { secureStorage } from './secureStorage';
+import { wallet } from './wallet';
+
+/** Builds the platform object that App receives on a phone. Throws if API_URL is invalid. */
+export function createNativePlatform() {
+  const config = createConfig({
+    apiUrl: API_URL,
+    sentryDsn: SENTRY_DSN,
+    isRelease: !__DEV__,
+  });
+
+  return {
+    config,
+    httpAdapter: 'xhr',
+    createSocket: io,
+    getDeviceLanguage,
+    secureStorage,
+    keyValueStorage,
+    files,
+    network: createNetwork(config.apiUrl),
+    geolocation,
+    permissions,
+    images,
+    notifications,
+    links,
+    wallet,
+    haptics,
+    crashReporter,
+    map: { MapView, Marker, Polyline, Polygon },
+    DatePicker,
+  };
+}

@@ -1,0 +1,69 @@
+import { Platform } from 'react-native';
+import notifee, { AlarmType, TriggerType } from 'react-native-notify-kit';
+import { notifications } from '../../native/notifications';
+
+jest.mock('react-native-notify-kit', () =>
+  require('react-native-notify-kit/jest-mock'),
+);
+
+const CONTENT = {
+  id: 'reminder',
+  title: 'Still parked?',
+  body: 'Zone 33012',
+  url: 'ritpas://sessions/1',
+  channelName: 'Parking reminders',
+};
+
+afterEach(() => jest.clearAllMocks());
+
+test('shows a notification that carries its URL', async () => {
+  await notifications.showNotification(CONTENT);
+
+  expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
+    id: 'reminder',
+    title: 'Still parked?',
+    data: { url: 'ritpas://sessions/1' },
+    android: { channelId: 'reminders', smallIcon: 'ic_notification' },
+  });
+});
+
+test('names the Android channel in the language of the caller', async () => {
+  await notifications.showNotification(CONTENT);
+
+  expect(notifee.createChannel.mock.lastCall[0]).toMatchObject({
+    id: 'reminders',
+    name: 'Parking reminders',
+  });
+});
+
+test('schedules with an alarm type that needs no exact-alarm permission', async () => {
+  await notifications.scheduleNotification({
+    ...CONTENT,
+    timestamp: 1800000000000,
+  });
+
+  expect(notifee.createTriggerNotification.mock.lastCall[1]).toEqual({
+    type: TriggerType.TIMESTAMP,
+    timestamp: 1800000000000,
+    alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+  });
+});
+
+test('starts a foreground service on Android', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await notifications.startForegroundService(CONTENT);
+
+  expect(notifee.displayNotification.mock.lastCall[0].android).toMatchObject({
+    asForegroundService: true,
+    ongoing: true,
+  });
+});
+
+test('shows no service notification on iOS', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+
+  await notifications.startForegroundService(CONTENT);
+
+  expect(notifee.displayNotification).not.toHaveBeenCalled();
+});
