@@ -1,0 +1,10 @@
+"""Alembic runs this file for every `flask db` command."""
+
+from alembic import context
+
+from ritpas.core.database import Base, db
+
+with db.engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()

@@ -1,0 +1,25 @@
+"""CPU-bound calls that must not block the other requests of a gevent worker."""
+
+from collections.abc import Callable
+from concurrent.futures import Future
+from typing import ParamSpec, TypeVar
+
+from gevent import get_hub
+
+P = ParamSpec("P")
+ResultT = TypeVar("ResultT")
+
+
+def run_in_thread(function: Callable[P, ResultT], *args: P.args, **kwargs: P.kwargs) -> ResultT:
+    """Call `function` on a native thread, without the application context, and wait for it."""
+    future: Future[ResultT] = Future()
+
+    def resolve_future() -> None:
+        # gevent would print an exception that escapes a pooled function.
+        try:
+            future.set_result(function(*args, **kwargs))
+        except Exception as error:
+            future.set_exception(error)
+
+    get_hub().threadpool.apply(resolve_future)
+    return future.result()

@@ -1,0 +1,5 @@
+from ritpas.clients.apds import ApdsClient
+
+
+class FakeApdsClient(ApdsClient):
+    pass

@@ -1,0 +1,5 @@
+from ritpas.clients.card_issuer import CardIssuerClient
+
+
+class FakeCardIssuerClient(CardIssuerClient):
+    pass

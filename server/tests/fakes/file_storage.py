@@ -1,0 +1,5 @@
+from ritpas.clients.file_storage import FileStorageClient
+
+
+class FakeFileStorageClient(FileStorageClient):
+    pass

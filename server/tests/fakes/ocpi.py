@@ -1,0 +1,5 @@
+from ritpas.clients.ocpi import OcpiClient
+
+
+class FakeOcpiClient(OcpiClient):
+    pass

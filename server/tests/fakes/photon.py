@@ -1,0 +1,5 @@
+from ritpas.clients.photon import PhotonClient
+
+
+class FakePhotonClient(PhotonClient):
+    pass

@@ -1,0 +1,5 @@
+from ritpas.clients.valhalla import ValhallaClient
+
+
+class FakeValhallaClient(ValhallaClient):
+    pass
