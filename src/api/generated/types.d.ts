@@ -1,0 +1,216 @@
+export type GetMeApiResponse =
+  /** status 200 Successful response */ UserResponse;
+export type GetMeApiArg = void;
+export type UpdateMeApiResponse =
+  /** status 200 Successful response */ UserResponse;
+export type UpdateMeApiArg = {
+  updateUserRequest: UpdateUserRequest;
+};
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
+export type CheckReadinessApiResponse =
+  /** status 200 Successful response */ ReadinessResponse;
+export type CheckReadinessApiArg = void;
+export type CheckHealthApiResponse = unknown;
+export type CheckHealthApiArg = void;
+export type GetPolicyApiResponse =
+  /** status 200 Successful response */ PolicyResponse;
+export type GetPolicyApiArg = void;
+export type SignInApiResponse =
+  /** status 200 Successful response */ TokenPairResponse;
+export type SignInApiArg = {
+  signInRequest: SignInRequest;
+};
+export type RequestMagicLinkApiResponse = unknown;
+export type RequestMagicLinkApiArg = {
+  magicLinkRequest: MagicLinkRequest;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type SetPasswordApiResponse = unknown;
+export type SetPasswordApiArg = {
+  setPasswordRequest: SetPasswordRequest;
+};
+export type ListCompanyUsersApiResponse =
+  /** status 200 Successful response */ CompanyUserListResponse;
+export type ListCompanyUsersApiArg = {
+  limit?: number;
+  search?: string;
+  cursor?: string | null;
+};
+export type RefreshTokensApiResponse =
+  /** status 200 Successful response */ TokenPairResponse;
+export type RefreshTokensApiArg = void;
+export type GetCompanyApiResponse =
+  /** status 200 Successful response */ CompanyResponse;
+export type GetCompanyApiArg = void;
+export type ListAuditLogApiResponse =
+  /** status 200 Successful response */ AuditLogResponse;
+export type ListAuditLogApiArg = {
+  limit?: number;
+  cursor?: string | null;
+};
+export type RedeemMagicLinkApiResponse =
+  /** status 200 Successful response */ MagicLinkSignInResponse;
+export type RedeemMagicLinkApiArg = {
+  redeemMagicLinkRequest: RedeemMagicLinkRequest;
+};
+export type LinkCompanyApiResponse =
+  /** status 200 Successful response */ UserResponse;
+export type LinkCompanyApiArg = {
+  linkCompanyRequest: LinkCompanyRequest;
+};
+export type GetDefaultPolicyApiResponse =
+  /** status 200 Successful response */ PolicySettings;
+export type GetDefaultPolicyApiArg = void;
+export type SetDefaultPolicyApiResponse =
+  /** status 200 Successful response */ PolicySettings;
+export type SetDefaultPolicyApiArg = {
+  policySettings: PolicySettings;
+};
+export type RotateInviteCodeApiResponse =
+  /** status 200 Successful response */ CompanyResponse;
+export type RotateInviteCodeApiArg = void;
+export type GetUserPolicyApiResponse =
+  /** status 200 Successful response */ PolicyResponse;
+export type GetUserPolicyApiArg = {
+  userId: string;
+};
+export type SetUserPolicyApiResponse =
+  /** status 200 Successful response */ PolicyResponse;
+export type SetUserPolicyApiArg = {
+  userId: string;
+  policySettings: PolicySettings;
+};
+export type DeactivateUserApiResponse =
+  /** status 200 Successful response */ CompanyUserResponse;
+export type DeactivateUserApiArg = {
+  userId: string;
+};
+export type Role = "driver" | "admin";
+export type Locale = "nl" | "en";
+export type UserResponse = {
+  id: string;
+  email: string;
+  name: string | null;
+  companyId: string | null;
+  companyName: string | null;
+  role: Role;
+  locale: Locale;
+  bgLocation: boolean;
+  hasPassword: boolean;
+};
+export type ErrorCode =
+  | "account_deactivated"
+  | "admin_required"
+  | "already_linked"
+  | "company_not_linked"
+  | "idempotency_key_reused"
+  | "incorrect_password"
+  | "internal_error"
+  | "invalid_credentials"
+  | "invalid_input"
+  | "invalid_invite_code"
+  | "invalid_magic_link"
+  | "malformed_request"
+  | "method_not_allowed"
+  | "not_found"
+  | "rate_limited"
+  | "request_too_large"
+  | "self_deactivation"
+  | "service_unavailable"
+  | "unauthenticated";
+export type ErrorResponse = {
+  code: ErrorCode;
+  message: string;
+  fieldErrors?: {
+    [key: string]: string;
+  } | null;
+  retryAfterSeconds?: number | null;
+};
+export type UpdateUserRequest = {
+  name?: string | null;
+  locale?: Locale | null;
+  bgLocation?: boolean | null;
+};
+export type ReadinessResponse = {
+  isRedisReachable: boolean;
+};
+export type Service =
+  "fuel" | "charge" | "park" | "garage" | "wash" | "expense";
+export type Region = "NL" | "BENELUX" | "EUROPE";
+export type PolicyResponse = {
+  userId: string;
+  services: Service[];
+  region: Region;
+  countryCodes: string[];
+  updatedAt: string;
+};
+export type TokenPairResponse = {
+  accessToken: string;
+  refreshToken: string;
+};
+export type SignInRequest = {
+  email: string;
+  password: string;
+};
+export type MagicLinkPurpose = "sign_in" | "create_account" | "reset_password";
+export type MagicLinkRequest = {
+  email: string;
+  purpose?: MagicLinkPurpose;
+  /** Applies when the address has no account yet. */
+  locale?: Locale;
+};
+export type SetPasswordRequest = {
+  /** Not needed for a first password, or within 15 minutes of a reset link. */
+  currentPassword?: string | null;
+  newPassword: string;
+};
+export type CompanyUserResponse = {
+  id: string;
+  email: string;
+  name: string | null;
+  role: Role;
+  isActive: boolean;
+};
+export type CompanyUserListResponse = {
+  items: CompanyUserResponse[];
+  nextCursor: string | null;
+};
+export type CompanyResponse = {
+  id: string;
+  name: string;
+  inviteCode: string;
+};
+export type AuditLogEntryResponse = {
+  adminId: string;
+  action: string;
+  targetId: string;
+  details: {
+    [key: string]: any;
+  };
+  createdAt: string;
+};
+export type AuditLogResponse = {
+  items: AuditLogEntryResponse[];
+  nextCursor: string | null;
+};
+export type MagicLinkSignInResponse = {
+  accessToken: string;
+  refreshToken: string;
+  purpose: MagicLinkPurpose;
+};
+export type RedeemMagicLinkRequest = {
+  code: string;
+};
+export type LinkCompanyRequest = {
+  /** Case, spaces and dashes are ignored. */
+  inviteCode: string;
+};
+export type PolicySettings = {
+  services: Service[];
+  region: Region;
+  limitCentsByService: {
+    [key: string]: number;
+  };
+};
