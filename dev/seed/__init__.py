@@ -1,0 +1,1 @@
+"""Sample companies, accounts and history for a development database."""
