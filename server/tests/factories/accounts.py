@@ -1,6 +1,7 @@
 import factory
 
 from ritpas.accounts.models import Company, Locale, Role, User
+from ritpas.accounts.passwords import hash_password
 from ritpas.memberships.companies import generate_invite_code
 from ritpas.policies.models import Service
 from ritpas.policies.schemas import PolicySettings
@@ -8,6 +9,7 @@ from ritpas.policies.service import set_default_policy, set_policy
 from tests.factories.base import ModelFactory
 
 DEFAULT_LIMITS = dict.fromkeys(Service, 50_000)
+PASSWORD = "correct horse battery"
 
 
 def build_policy_settings(region="EUROPE", limits=DEFAULT_LIMITS):
@@ -54,3 +56,8 @@ class UserFactory(UnlinkedUserFactory):
 class AdminFactory(UserFactory):
     name = "Daan de Boer"
     role = Role.ADMIN
+
+
+class PasswordUserFactory(UserFactory):
+    email = "sanne@voorbeeld.example"
+    password_hash = hash_password(PASSWORD)
