@@ -1,5 +1,14 @@
 import { baseApi as api } from "../baseApi";
-export const addTagTypes = ["Me", "Auth", "Health", "Policy", "Admin"];
+export const addTagTypes = [
+    "Me",
+    "Auth",
+    "Card",
+    "Health",
+    "Policy",
+    "Budgets",
+    "Admin",
+    "Transactions",
+];
 const injectedRtkApi = api
     .enhanceEndpoints({
     addTagTypes,
@@ -21,6 +30,18 @@ const injectedRtkApi = api
         deleteAccount: build.mutation({
             query: () => ({ url: `/me`, method: "DELETE" }),
             invalidatesTags: ["Auth"],
+        }),
+        getCard: build.query({
+            query: () => ({ url: `/card` }),
+            providesTags: ["Card"],
+        }),
+        updateCard: build.mutation({
+            query: (queryArg) => ({
+                url: `/card`,
+                method: "PATCH",
+                body: queryArg.updateCardRequest,
+            }),
+            invalidatesTags: ["Card"],
         }),
         checkReadiness: build.query({
             query: () => ({ url: `/ready` }),
@@ -50,6 +71,14 @@ const injectedRtkApi = api
             }),
             invalidatesTags: ["Auth"],
         }),
+        listBudgets: build.query({
+            query: () => ({ url: `/me/budgets` }),
+            providesTags: ["Budgets"],
+        }),
+        blockCard: build.mutation({
+            query: () => ({ url: `/card/block`, method: "POST" }),
+            invalidatesTags: ["Card"],
+        }),
         signOut: build.mutation({
             query: () => ({ url: `/auth/logout`, method: "POST" }),
             invalidatesTags: ["Auth"],
@@ -76,6 +105,21 @@ const injectedRtkApi = api
         refreshTokens: build.mutation({
             query: () => ({ url: `/auth/refresh`, method: "POST" }),
             invalidatesTags: ["Auth"],
+        }),
+        unblockCard: build.mutation({
+            query: () => ({ url: `/card/unblock`, method: "POST" }),
+            invalidatesTags: ["Card"],
+        }),
+        listTransactions: build.query({
+            query: (queryArg) => ({
+                url: `/transactions`,
+                params: {
+                    limit: queryArg.limit,
+                    service: queryArg.service,
+                    cursor: queryArg.cursor,
+                },
+            }),
+            providesTags: ["Transactions"],
         }),
         getCompany: build.query({
             query: () => ({ url: `/admin/company` }),
@@ -106,6 +150,14 @@ const injectedRtkApi = api
                 body: queryArg.linkCompanyRequest,
             }),
             invalidatesTags: ["Me"],
+        }),
+        provisionWallet: build.mutation({
+            query: (queryArg) => ({
+                url: `/card/wallet-provision`,
+                method: "POST",
+                body: queryArg.walletProvisionRequest,
+            }),
+            invalidatesTags: ["Card"],
         }),
         getDefaultPolicy: build.query({
             query: () => ({ url: `/admin/company/default-policy` }),
@@ -140,6 +192,12 @@ const injectedRtkApi = api
             }),
             invalidatesTags: ["Admin"],
         }),
+        getTransaction: build.query({
+            query: (queryArg) => ({
+                url: `/transactions/${encodeURIComponent(String(queryArg.transactionId))}`,
+            }),
+            providesTags: ["Transactions"],
+        }),
         deactivateUser: build.mutation({
             query: (queryArg) => ({
                 url: `/admin/users/${encodeURIComponent(String(queryArg.userId))}/deactivate`,
@@ -151,4 +209,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useGetMeQuery, useLazyGetMeQuery, useUpdateMeMutation, useDeleteAccountMutation, useCheckReadinessQuery, useLazyCheckReadinessQuery, useCheckHealthQuery, useLazyCheckHealthQuery, useGetPolicyQuery, useLazyGetPolicyQuery, useSignInMutation, useRequestMagicLinkMutation, useSignOutMutation, useSetPasswordMutation, useListCompanyUsersQuery, useLazyListCompanyUsersQuery, useRefreshTokensMutation, useGetCompanyQuery, useLazyGetCompanyQuery, useListAuditLogQuery, useLazyListAuditLogQuery, useRedeemMagicLinkMutation, useLinkCompanyMutation, useGetDefaultPolicyQuery, useLazyGetDefaultPolicyQuery, useSetDefaultPolicyMutation, useRotateInviteCodeMutation, useGetUserPolicyQuery, useLazyGetUserPolicyQuery, useSetUserPolicyMutation, useDeactivateUserMutation, } = injectedRtkApi;
+export const { useGetMeQuery, useLazyGetMeQuery, useUpdateMeMutation, useDeleteAccountMutation, useGetCardQuery, useLazyGetCardQuery, useUpdateCardMutation, useCheckReadinessQuery, useLazyCheckReadinessQuery, useCheckHealthQuery, useLazyCheckHealthQuery, useGetPolicyQuery, useLazyGetPolicyQuery, useSignInMutation, useRequestMagicLinkMutation, useListBudgetsQuery, useLazyListBudgetsQuery, useBlockCardMutation, useSignOutMutation, useSetPasswordMutation, useListCompanyUsersQuery, useLazyListCompanyUsersQuery, useRefreshTokensMutation, useUnblockCardMutation, useListTransactionsQuery, useLazyListTransactionsQuery, useGetCompanyQuery, useLazyGetCompanyQuery, useListAuditLogQuery, useLazyListAuditLogQuery, useRedeemMagicLinkMutation, useLinkCompanyMutation, useProvisionWalletMutation, useGetDefaultPolicyQuery, useLazyGetDefaultPolicyQuery, useSetDefaultPolicyMutation, useRotateInviteCodeMutation, useGetUserPolicyQuery, useLazyGetUserPolicyQuery, useSetUserPolicyMutation, useGetTransactionQuery, useLazyGetTransactionQuery, useDeactivateUserMutation, } = injectedRtkApi;

@@ -8,6 +8,14 @@ export type UpdateMeApiArg = {
 };
 export type DeleteAccountApiResponse = unknown;
 export type DeleteAccountApiArg = void;
+export type GetCardApiResponse =
+  /** status 200 Successful response */ CardResponse;
+export type GetCardApiArg = void;
+export type UpdateCardApiResponse =
+  /** status 200 Successful response */ CardResponse;
+export type UpdateCardApiArg = {
+  updateCardRequest: UpdateCardRequest;
+};
 export type CheckReadinessApiResponse =
   /** status 200 Successful response */ ReadinessResponse;
 export type CheckReadinessApiArg = void;
@@ -25,6 +33,12 @@ export type RequestMagicLinkApiResponse = unknown;
 export type RequestMagicLinkApiArg = {
   magicLinkRequest: MagicLinkRequest;
 };
+export type ListBudgetsApiResponse =
+  /** status 200 Successful response */ BudgetListResponse;
+export type ListBudgetsApiArg = void;
+export type BlockCardApiResponse =
+  /** status 200 Successful response */ CardResponse;
+export type BlockCardApiArg = void;
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
 export type SetPasswordApiResponse = unknown;
@@ -41,6 +55,16 @@ export type ListCompanyUsersApiArg = {
 export type RefreshTokensApiResponse =
   /** status 200 Successful response */ TokenPairResponse;
 export type RefreshTokensApiArg = void;
+export type UnblockCardApiResponse =
+  /** status 200 Successful response */ CardResponse;
+export type UnblockCardApiArg = void;
+export type ListTransactionsApiResponse =
+  /** status 200 Successful response */ TransactionListResponse;
+export type ListTransactionsApiArg = {
+  limit?: number;
+  service?: Service | null;
+  cursor?: string | null;
+};
 export type GetCompanyApiResponse =
   /** status 200 Successful response */ CompanyResponse;
 export type GetCompanyApiArg = void;
@@ -59,6 +83,11 @@ export type LinkCompanyApiResponse =
   /** status 200 Successful response */ UserResponse;
 export type LinkCompanyApiArg = {
   linkCompanyRequest: LinkCompanyRequest;
+};
+export type ProvisionWalletApiResponse =
+  /** status 200 Successful response */ WalletProvisionResponse;
+export type ProvisionWalletApiArg = {
+  walletProvisionRequest: WalletProvisionRequest;
 };
 export type GetDefaultPolicyApiResponse =
   /** status 200 Successful response */ PolicySettings;
@@ -82,6 +111,11 @@ export type SetUserPolicyApiArg = {
   userId: string;
   policySettings: PolicySettings;
 };
+export type GetTransactionApiResponse =
+  /** status 200 Successful response */ TransactionResponse;
+export type GetTransactionApiArg = {
+  transactionId: string;
+};
 export type DeactivateUserApiResponse =
   /** status 200 Successful response */ CompanyUserResponse;
 export type DeactivateUserApiArg = {
@@ -104,6 +138,10 @@ export type ErrorCode =
   | "account_deactivated"
   | "admin_required"
   | "already_linked"
+  | "budget_exhausted"
+  | "card_blocked"
+  | "card_issuer_unavailable"
+  | "card_not_issued"
   | "company_not_linked"
   | "idempotency_key_reused"
   | "incorrect_password"
@@ -116,10 +154,13 @@ export type ErrorCode =
   | "method_not_allowed"
   | "not_found"
   | "rate_limited"
+  | "region_not_allowed"
   | "request_too_large"
   | "self_deactivation"
+  | "service_not_allowed"
   | "service_unavailable"
-  | "unauthenticated";
+  | "unauthenticated"
+  | "wallet_provisioning_refused";
 export type ErrorResponse = {
   code: ErrorCode;
   message: string;
@@ -132,6 +173,22 @@ export type UpdateUserRequest = {
   name?: string | null;
   locale?: Locale | null;
   bgLocation?: boolean | null;
+};
+export type CardNetwork = "visa" | "mastercard";
+export type CardStatus = "active" | "blocked";
+export type CardResponse = {
+  id: string;
+  userId: string;
+  /** Null until the issuer has created the card. */
+  last4: string | null;
+  network: CardNetwork | null;
+  status: CardStatus;
+  walletAdded: boolean;
+  holderName: string;
+  companyName: string;
+};
+export type UpdateCardRequest = {
+  walletAdded: boolean;
 };
 export type ReadinessResponse = {
   isRedisReachable: boolean;
@@ -161,6 +218,24 @@ export type MagicLinkRequest = {
   /** Applies when the address has no account yet. */
   locale?: Locale;
 };
+export type BudgetResponse = {
+  userId: string;
+  service: Service;
+  period: "month";
+  periodStart: string;
+  limitCents: number;
+  /** The sum of the pending and settled transactions. */
+  spentCents: number;
+  /** Negative once the limit has been exceeded. */
+  availableCents: number;
+};
+export type BudgetListResponse = {
+  items: BudgetResponse[];
+  periodStart: string;
+  resetDate: string;
+  /** Includes services that are no longer enabled. */
+  totalSpentCents: number;
+};
 export type SetPasswordRequest = {
   /** Not needed for a first password, or within 15 minutes of a reset link. */
   currentPassword?: string | null;
@@ -176,6 +251,53 @@ export type CompanyUserResponse = {
 export type CompanyUserListResponse = {
   items: CompanyUserResponse[];
   nextCursor: string | null;
+};
+export type TransactionSource = "card" | "app" | "charge_token" | "expense";
+export type TransactionStatus = "pending" | "settled" | "declined" | "reversed";
+export type DeclineReason =
+  | "budget_exhausted"
+  | "card_blocked"
+  | "issuer_declined"
+  | "merchant_not_supported"
+  | "region_not_allowed"
+  | "service_not_allowed";
+export type TransactionResponse = {
+  id: string;
+  userId: string;
+  /** Null if the merchant matches no service. */
+  service: Service | null;
+  source: TransactionSource;
+  status: TransactionStatus;
+  declineReason: DeclineReason | null;
+  /** Includes VAT. Negative for a refund or credit. */
+  amountCents: number;
+  currency: "EUR";
+  vatCents: number | null;
+  occurredAt: string;
+  /** First day of the month in which the amount counts. */
+  budgetMonth: string;
+  locationId: string | null;
+  merchantName: string | null;
+  address: string | null;
+  city: string | null;
+  countryCode: string | null;
+  kwh: number | null;
+  litres: number | null;
+  fuelType: string | null;
+  durationSeconds: number | null;
+  sessionId: string | null;
+  claimId: string | null;
+  claimCategory: string | null;
+};
+export type MonthTotalResponse = {
+  budgetMonth: string;
+  spentCents: number;
+};
+export type TransactionListResponse = {
+  items: TransactionResponse[];
+  nextCursor: string | null;
+  /** The whole month's total under the service filter, for each month in `items`. */
+  monthTotals: MonthTotalResponse[];
 };
 export type CompanyResponse = {
   id: string;
@@ -207,6 +329,45 @@ export type LinkCompanyRequest = {
   /** Case, spaces and dashes are ignored. */
   inviteCode: string;
 };
+export type ApplePayloadResponse = {
+  encryptedPassData: string;
+  activationData: string;
+  ephemeralPublicKey: string;
+};
+export type GoogleAddressResponse = {
+  name: string;
+  addressOne: string;
+  addressTwo: string;
+  locality: string;
+  administrativeArea: string;
+  countryCode: string;
+  postalCode: string;
+  phoneNumber: string;
+};
+export type GooglePayloadResponse = {
+  network: CardNetwork;
+  opaquePaymentCard: string;
+  cardHolderName: string;
+  lastDigits: string;
+  userAddress: GoogleAddressResponse;
+};
+export type WalletProvisionResponse = {
+  apple: ApplePayloadResponse | null;
+  google: GooglePayloadResponse | null;
+};
+export type AppleProvisionRequest = {
+  wallet: "apple";
+  nonce: string;
+  nonceSignature: string;
+  certificates: string[];
+};
+export type GoogleProvisionRequest = {
+  wallet: "google";
+  deviceId: string;
+  walletAccountId: string;
+};
+export type WalletProvisionRequest =
+  AppleProvisionRequest | GoogleProvisionRequest;
 export type PolicySettings = {
   services: Service[];
   region: Region;
