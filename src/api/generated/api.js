@@ -7,6 +7,7 @@ export const addTagTypes = [
     "Policy",
     "Budgets",
     "Admin",
+    "ChargeToken",
     "Transactions",
 ];
 const injectedRtkApi = api
@@ -110,6 +111,10 @@ const injectedRtkApi = api
             query: () => ({ url: `/card/unblock`, method: "POST" }),
             invalidatesTags: ["Card"],
         }),
+        getChargeToken: build.query({
+            query: () => ({ url: `/charge-token` }),
+            providesTags: ["ChargeToken"],
+        }),
         listTransactions: build.query({
             query: (queryArg) => ({
                 url: `/transactions`,
@@ -151,6 +156,22 @@ const injectedRtkApi = api
             }),
             invalidatesTags: ["Me"],
         }),
+        reportChargeToken: build.mutation({
+            query: (queryArg) => ({
+                url: `/charge-token/report`,
+                method: "POST",
+                body: queryArg.tokenReportRequest,
+            }),
+            invalidatesTags: ["ChargeToken"],
+        }),
+        requestChargeToken: build.mutation({
+            query: (queryArg) => ({
+                url: `/charge-token/request`,
+                method: "POST",
+                body: queryArg.tokenDeliveryRequest,
+            }),
+            invalidatesTags: ["ChargeToken"],
+        }),
         provisionWallet: build.mutation({
             query: (queryArg) => ({
                 url: `/card/wallet-provision`,
@@ -158,6 +179,18 @@ const injectedRtkApi = api
                 body: queryArg.walletProvisionRequest,
             }),
             invalidatesTags: ["Card"],
+        }),
+        activateChargeToken: build.mutation({
+            query: (queryArg) => ({
+                url: `/charge-token/activate`,
+                method: "POST",
+                body: queryArg.tokenActivationRequest,
+            }),
+            invalidatesTags: ["ChargeToken"],
+        }),
+        markChargeTokenPromptShown: build.mutation({
+            query: () => ({ url: `/charge-token/prompt-shown`, method: "POST" }),
+            invalidatesTags: ["ChargeToken"],
         }),
         getDefaultPolicy: build.query({
             query: () => ({ url: `/admin/company/default-policy` }),
@@ -209,4 +242,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useGetMeQuery, useLazyGetMeQuery, useUpdateMeMutation, useDeleteAccountMutation, useGetCardQuery, useLazyGetCardQuery, useUpdateCardMutation, useCheckReadinessQuery, useLazyCheckReadinessQuery, useCheckHealthQuery, useLazyCheckHealthQuery, useGetPolicyQuery, useLazyGetPolicyQuery, useSignInMutation, useRequestMagicLinkMutation, useListBudgetsQuery, useLazyListBudgetsQuery, useBlockCardMutation, useSignOutMutation, useSetPasswordMutation, useListCompanyUsersQuery, useLazyListCompanyUsersQuery, useRefreshTokensMutation, useUnblockCardMutation, useListTransactionsQuery, useLazyListTransactionsQuery, useGetCompanyQuery, useLazyGetCompanyQuery, useListAuditLogQuery, useLazyListAuditLogQuery, useRedeemMagicLinkMutation, useLinkCompanyMutation, useProvisionWalletMutation, useGetDefaultPolicyQuery, useLazyGetDefaultPolicyQuery, useSetDefaultPolicyMutation, useRotateInviteCodeMutation, useGetUserPolicyQuery, useLazyGetUserPolicyQuery, useSetUserPolicyMutation, useGetTransactionQuery, useLazyGetTransactionQuery, useDeactivateUserMutation, } = injectedRtkApi;
+export const { useGetMeQuery, useLazyGetMeQuery, useUpdateMeMutation, useDeleteAccountMutation, useGetCardQuery, useLazyGetCardQuery, useUpdateCardMutation, useCheckReadinessQuery, useLazyCheckReadinessQuery, useCheckHealthQuery, useLazyCheckHealthQuery, useGetPolicyQuery, useLazyGetPolicyQuery, useSignInMutation, useRequestMagicLinkMutation, useListBudgetsQuery, useLazyListBudgetsQuery, useBlockCardMutation, useSignOutMutation, useSetPasswordMutation, useListCompanyUsersQuery, useLazyListCompanyUsersQuery, useRefreshTokensMutation, useUnblockCardMutation, useGetChargeTokenQuery, useLazyGetChargeTokenQuery, useListTransactionsQuery, useLazyListTransactionsQuery, useGetCompanyQuery, useLazyGetCompanyQuery, useListAuditLogQuery, useLazyListAuditLogQuery, useRedeemMagicLinkMutation, useLinkCompanyMutation, useReportChargeTokenMutation, useRequestChargeTokenMutation, useProvisionWalletMutation, useActivateChargeTokenMutation, useMarkChargeTokenPromptShownMutation, useGetDefaultPolicyQuery, useLazyGetDefaultPolicyQuery, useSetDefaultPolicyMutation, useRotateInviteCodeMutation, useGetUserPolicyQuery, useLazyGetUserPolicyQuery, useSetUserPolicyMutation, useGetTransactionQuery, useLazyGetTransactionQuery, useDeactivateUserMutation, } = injectedRtkApi;

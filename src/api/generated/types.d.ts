@@ -58,6 +58,9 @@ export type RefreshTokensApiArg = void;
 export type UnblockCardApiResponse =
   /** status 200 Successful response */ CardResponse;
 export type UnblockCardApiArg = void;
+export type GetChargeTokenApiResponse =
+  /** status 200 Successful response */ ChargeTokenResponse;
+export type GetChargeTokenApiArg = void;
 export type ListTransactionsApiResponse =
   /** status 200 Successful response */ TransactionListResponse;
 export type ListTransactionsApiArg = {
@@ -84,11 +87,29 @@ export type LinkCompanyApiResponse =
 export type LinkCompanyApiArg = {
   linkCompanyRequest: LinkCompanyRequest;
 };
+export type ReportChargeTokenApiResponse =
+  /** status 200 Successful response */ ChargeTokenResponse;
+export type ReportChargeTokenApiArg = {
+  tokenReportRequest: TokenReportRequest;
+};
+export type RequestChargeTokenApiResponse =
+  /** status 200 Successful response */ ChargeTokenResponse;
+export type RequestChargeTokenApiArg = {
+  tokenDeliveryRequest: TokenDeliveryRequest;
+};
 export type ProvisionWalletApiResponse =
   /** status 200 Successful response */ WalletProvisionResponse;
 export type ProvisionWalletApiArg = {
   walletProvisionRequest: WalletProvisionRequest;
 };
+export type ActivateChargeTokenApiResponse =
+  /** status 200 Successful response */ ChargeTokenResponse;
+export type ActivateChargeTokenApiArg = {
+  tokenActivationRequest: TokenActivationRequest;
+};
+export type MarkChargeTokenPromptShownApiResponse =
+  /** status 200 Successful response */ ChargeTokenResponse;
+export type MarkChargeTokenPromptShownApiArg = void;
 export type GetDefaultPolicyApiResponse =
   /** status 200 Successful response */ PolicySettings;
 export type GetDefaultPolicyApiArg = void;
@@ -142,9 +163,12 @@ export type ErrorCode =
   | "card_blocked"
   | "card_issuer_unavailable"
   | "card_not_issued"
+  | "charge_token_already_requested"
+  | "charge_token_not_shipped"
   | "company_not_linked"
   | "idempotency_key_reused"
   | "incorrect_password"
+  | "incorrect_token_number"
   | "internal_error"
   | "invalid_credentials"
   | "invalid_input"
@@ -252,6 +276,39 @@ export type CompanyUserListResponse = {
   items: CompanyUserResponse[];
   nextCursor: string | null;
 };
+export type ChargeTokenState =
+  "none" | "requested" | "shipped" | "active" | "reported_lost" | "replaced";
+export type AddressKind = "company" | "home";
+export type DeliveryAddressResponse = {
+  address: string;
+  postalCode: string;
+  city: string;
+};
+export type ReportReason = "lost" | "stolen";
+export type ReportedTokenResponse = {
+  id: string;
+  state: ChargeTokenState;
+  printedNumber: string;
+  reportedAt: string;
+  reason: ReportReason;
+  incidentDate: string;
+};
+export type ChargeTokenResponse = {
+  id: string | null;
+  userId: string;
+  state: ChargeTokenState;
+  /** Whether the app must offer a token, once. */
+  shouldPrompt: boolean;
+  /** Null until the token is active. */
+  printedNumber: string | null;
+  addressKind: AddressKind | null;
+  deliveryAddress: DeliveryAddressResponse | null;
+  companyAddress: DeliveryAddressResponse;
+  requestedAt: string | null;
+  shippedAt: string | null;
+  activatedAt: string | null;
+  replacedToken: ReportedTokenResponse | null;
+};
 export type TransactionSource = "card" | "app" | "charge_token" | "expense";
 export type TransactionStatus = "pending" | "settled" | "declined" | "reversed";
 export type DeclineReason =
@@ -329,6 +386,22 @@ export type LinkCompanyRequest = {
   /** Case, spaces and dashes are ignored. */
   inviteCode: string;
 };
+export type HomeAddress = {
+  /** Street and number. */
+  address: string;
+  postalCode: string;
+  city: string;
+};
+export type TokenReportRequest = {
+  addressKind?: AddressKind;
+  homeAddress?: HomeAddress | null;
+  reason: ReportReason;
+  incidentDate: string;
+};
+export type TokenDeliveryRequest = {
+  addressKind?: AddressKind;
+  homeAddress?: HomeAddress | null;
+};
 export type ApplePayloadResponse = {
   encryptedPassData: string;
   activationData: string;
@@ -368,6 +441,9 @@ export type GoogleProvisionRequest = {
 };
 export type WalletProvisionRequest =
   AppleProvisionRequest | GoogleProvisionRequest;
+export type TokenActivationRequest = {
+  printedNumber: string;
+};
 export type PolicySettings = {
   services: Service[];
   region: Region;
