@@ -1,0 +1,25 @@
+/** Holds the token pair in memory, backed by the keychain. */
+export function createTokenStore({ secureStorage, crashReporter }) {
+  let tokens = null;
+
+  return {
+    getTokens: () => tokens,
+
+    async restoreTokens() {
+      tokens = await secureStorage.getTokens();
+    },
+
+    async saveTokens({ accessToken, refreshToken }) {
+      tokens = { accessToken, refreshToken };
+      // When the write fails, the pair in memory keeps the user signed in until the app closes.
+      await secureStorage
+        .setTokens(tokens)
+        .catch(error => crashReporter.captureException(error));
+    },
+
+    async clearTokens() {
+      tokens = null;
+      await secureStorage.clearTokens();
+    },
+  };
+}
