@@ -1,0 +1,53 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import AppText from './AppText';
+import Button from './Button';
+import IconHalo from './IconHalo';
+
+const COMPACT_WINDOW_HEIGHT = 700;
+
+/** `action` holds the props of the Button that says what to do next. */
+export default function EmptyState({
+  icon,
+  tone,
+  title,
+  message,
+  action,
+  isCompact = false,
+  style,
+  children,
+}) {
+  const { height } = useWindowDimensions();
+
+  return (
+    <View style={[styles.container, style]}>
+      <IconHalo
+        icon={icon}
+        tone={tone}
+        isCompact={isCompact || height < COMPACT_WINDOW_HEIGHT}
+      />
+      <View style={styles.texts}>
+        <AppText role="heading" variant="heading" align="center">
+          {title}
+        </AppText>
+        {Boolean(message) && (
+          <AppText color="onSurfaceVariant" align="center">
+            {message}
+          </AppText>
+        )}
+      </View>
+      {action && <Button {...action} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 18,
+    paddingHorizontal: 24,
+    paddingVertical: 20,
+  },
+  texts: { gap: 6 },
+});

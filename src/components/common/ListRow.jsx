@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+import { SIZE } from '../../config/theme';
+import useHasLargeText from '../../hooks/useHasLargeText';
+import AppText from './AppText';
+import Icon from './Icon';
+import IconTile from './IconTile';
+import Touchable from './Touchable';
+
+/** `leading`, `badge` and `trailing` are elements. The badge sits under `value`. */
+export default function ListRow({
+  icon,
+  tone,
+  leading,
+  title,
+  titleColor,
+  subtitle,
+  subtitleColor = 'onSurfaceVariant',
+  value,
+  valueStyle,
+  badge,
+  trailing,
+  hasChevron = false,
+  style,
+  ...containerProps
+}) {
+  const hasLargeText = useHasLargeText();
+  const Container = containerProps.onPress ? Touchable : View;
+
+  return (
+    <Container style={[styles.row, style]} {...containerProps}>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <View style={[styles.content, !hasLargeText && styles.inlineContent]}>
+        <View style={!hasLargeText && styles.inlineTexts}>
+          <AppText
+            variant="bodyStrong"
+            color={titleColor}
+            numberOfLines={hasLargeText ? 4 : 2}
+          >
+            {title}
+          </AppText>
+          {Boolean(subtitle) && (
+            <AppText variant="caption" color={subtitleColor}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {Boolean(value || badge) && (
+          <View style={[styles.values, !hasLargeText && styles.inlineValues]}>
+            {Boolean(value) && (
+              <AppText variant="bodyStrong" style={valueStyle}>
+                {value}
+              </AppText>
+            )}
+            {badge}
+          </View>
+        )}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" />}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+  },
+  content: { flex: 1, columnGap: 8, rowGap: 2 },
+  inlineContent: { flexDirection: 'row', alignItems: 'center' },
+  inlineTexts: { flex: 1 },
+  values: { alignItems: 'flex-start', gap: 1 },
+  inlineValues: { alignItems: 'flex-end' },
+});

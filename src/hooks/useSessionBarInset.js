@@ -1,0 +1,5 @@
+import { SIZE } from '../config/theme';
+
+export default function useSessionBarInset() {
+  return SIZE.tabBarClearance;
+}
