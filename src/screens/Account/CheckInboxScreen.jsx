@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { useRequestMagicLinkMutation } from '../../api/generated/api';
+import SubmitButton from '../../components/common/SubmitButton';
+import AppText from '../../components/common/AppText';
+import Button from '../../components/common/Button';
+import EmptyState from '../../components/common/EmptyState';
+import WriteNotice from '../../components/common/WriteNotice';
+import ScrollScreen from '../../components/layout/ScrollScreen';
+import TopBar from '../../components/layout/TopBar';
+import useCountdown from '../../hooks/useCountdown';
+import useToast from '../../hooks/useToast';
+
+const RESEND_DELAY_SECONDS = 30;
+
+export default function CheckInboxScreen({ navigation, route }) {
+  const { email, purpose } = route.params;
+  const { t, i18n } = useTranslation('account');
+  const showToast = useToast();
+  const [requestMagicLink, { error, isLoading }] =
+    useRequestMagicLinkMutation();
+  const [seconds, restartCountdown] = useCountdown(RESEND_DELAY_SECONDS);
+
+  async function resendLink() {
+    const result = await requestMagicLink({
+      magicLinkRequest: { email, purpose, locale: i18n.language },
+    });
+    if (!result.error) {
+      restartCountdown();
+      showToast(t('checkInbox.resent'));
+    }
+  }
+
+  return (
+    <ScrollScreen
+      topBar={<TopBar />}
+      footer={
+        <>
+          <WriteNotice error={error} />
+          <SubmitButton
+            label={
+              seconds > 0
+                ? t('checkInbox.resendIn', { seconds })
+                : t('checkInbox.resend')
+            }
+            variant="tonal"
+            disabled={seconds > 0}
+            isLoading={isLoading}
+            onPress={resendLink}
+          />
+          <Button
+            label={t('checkInbox.changeAddress')}
+            variant="text"
+            onPress={() => navigation.goBack()}
+          />
+        </>
+      }
+    >
+      <EmptyState
+        icon="email-fast-outline"
+        title={t('checkInbox.title')}
+        message={t('checkInbox.message', { email })}
+      >
+        <AppText variant="caption" color="onSurfaceVariant" align="center">
+          {t('checkInbox.hint')}
+        </AppText>
+      </EmptyState>
+    </ScrollScreen>
+  );
+}
