@@ -1,0 +1,17 @@
+import { useImperativeHandle } from 'react';
+import { Pressable, View } from 'react-native';
+
+/** Views that keep react-native-maps' props. The map's ref is `mapCamera`. */
+export function createFakeMap(mapCamera) {
+  function MapView({ ref, ...mapProps }) {
+    useImperativeHandle(ref, () => mapCamera);
+    return <View {...mapProps} testID="map-view" />;
+  }
+
+  return {
+    MapView,
+    Marker: props => <Pressable role="button" {...props} testID="map-marker" />,
+    Polyline: props => <View {...props} testID="map-polyline" />,
+    Polygon: props => <View {...props} testID="map-polygon" />,
+  };
+}
