@@ -4,8 +4,10 @@ export const addTagTypes = [
     "Auth",
     "Card",
     "Health",
+    "Claims",
     "Policy",
     "Budgets",
+    "Statements",
     "Admin",
     "ChargeToken",
     "Transactions",
@@ -48,6 +50,25 @@ const injectedRtkApi = api
             query: () => ({ url: `/ready` }),
             providesTags: ["Health"],
         }),
+        listClaims: build.query({
+            query: (queryArg) => ({
+                url: `/claims`,
+                params: {
+                    limit: queryArg.limit,
+                    status: queryArg.status,
+                    cursor: queryArg.cursor,
+                },
+            }),
+            providesTags: ["Claims"],
+        }),
+        createClaim: build.mutation({
+            query: (queryArg) => ({
+                url: `/claims`,
+                method: "POST",
+                body: queryArg.createClaimRequest,
+            }),
+            invalidatesTags: ["Claims"],
+        }),
         checkHealth: build.query({
             query: () => ({ url: `/health` }),
             providesTags: ["Health"],
@@ -80,6 +101,14 @@ const injectedRtkApi = api
             query: () => ({ url: `/card/block`, method: "POST" }),
             invalidatesTags: ["Card"],
         }),
+        requestStatement: build.mutation({
+            query: (queryArg) => ({
+                url: `/statements`,
+                method: "POST",
+                body: queryArg.statementRequest,
+            }),
+            invalidatesTags: ["Statements"],
+        }),
         signOut: build.mutation({
             query: () => ({ url: `/auth/logout`, method: "POST" }),
             invalidatesTags: ["Auth"],
@@ -107,6 +136,17 @@ const injectedRtkApi = api
             query: () => ({ url: `/auth/refresh`, method: "POST" }),
             invalidatesTags: ["Auth"],
         }),
+        listCompanyClaims: build.query({
+            query: (queryArg) => ({
+                url: `/admin/claims`,
+                params: {
+                    limit: queryArg.limit,
+                    status: queryArg.status,
+                    cursor: queryArg.cursor,
+                },
+            }),
+            providesTags: ["Admin"],
+        }),
         unblockCard: build.mutation({
             query: () => ({ url: `/card/unblock`, method: "POST" }),
             invalidatesTags: ["Card"],
@@ -129,6 +169,10 @@ const injectedRtkApi = api
         getCompany: build.query({
             query: () => ({ url: `/admin/company` }),
             providesTags: ["Admin"],
+        }),
+        getClaimTotals: build.query({
+            query: () => ({ url: `/claims/totals` }),
+            providesTags: ["Claims"],
         }),
         listAuditLog: build.query({
             query: (queryArg) => ({
@@ -188,6 +232,30 @@ const injectedRtkApi = api
             }),
             invalidatesTags: ["ChargeToken"],
         }),
+        checkDuplicateClaim: build.query({
+            query: (queryArg) => ({
+                url: `/claims/duplicate-check`,
+                params: {
+                    amountCents: queryArg.amountCents,
+                    date: queryArg.date,
+                },
+            }),
+            providesTags: ["Claims"],
+        }),
+        getClaim: build.query({
+            query: (queryArg) => ({
+                url: `/claims/${encodeURIComponent(String(queryArg.claimId))}`,
+            }),
+            providesTags: ["Claims"],
+        }),
+        correctClaim: build.mutation({
+            query: (queryArg) => ({
+                url: `/claims/${encodeURIComponent(String(queryArg.claimId))}`,
+                method: "PUT",
+                body: queryArg.correctClaimRequest,
+            }),
+            invalidatesTags: ["Claims"],
+        }),
         markChargeTokenPromptShown: build.mutation({
             query: () => ({ url: `/charge-token/prompt-shown`, method: "POST" }),
             invalidatesTags: ["ChargeToken"],
@@ -203,6 +271,23 @@ const injectedRtkApi = api
                 body: queryArg.policySettings,
             }),
             invalidatesTags: ["Admin"],
+        }),
+        getReceipt: build.query({
+            query: (queryArg) => ({
+                url: `/claims/${encodeURIComponent(String(queryArg.claimId))}/receipt`,
+                params: {
+                    size: queryArg.size,
+                },
+            }),
+            providesTags: ["Claims"],
+        }),
+        uploadReceipt: build.mutation({
+            query: (queryArg) => ({
+                url: `/claims/${encodeURIComponent(String(queryArg.claimId))}/receipt`,
+                method: "POST",
+                body: queryArg.receiptUploadRequest,
+            }),
+            invalidatesTags: ["Claims"],
         }),
         rotateInviteCode: build.mutation({
             query: () => ({
@@ -231,6 +316,21 @@ const injectedRtkApi = api
             }),
             providesTags: ["Transactions"],
         }),
+        rejectClaim: build.mutation({
+            query: (queryArg) => ({
+                url: `/admin/claims/${encodeURIComponent(String(queryArg.claimId))}/reject`,
+                method: "POST",
+                body: queryArg.rejectClaimRequest,
+            }),
+            invalidatesTags: ["Admin"],
+        }),
+        approveClaim: build.mutation({
+            query: (queryArg) => ({
+                url: `/admin/claims/${encodeURIComponent(String(queryArg.claimId))}/approve`,
+                method: "POST",
+            }),
+            invalidatesTags: ["Admin"],
+        }),
         deactivateUser: build.mutation({
             query: (queryArg) => ({
                 url: `/admin/users/${encodeURIComponent(String(queryArg.userId))}/deactivate`,
@@ -242,4 +342,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useGetMeQuery, useLazyGetMeQuery, useUpdateMeMutation, useDeleteAccountMutation, useGetCardQuery, useLazyGetCardQuery, useUpdateCardMutation, useCheckReadinessQuery, useLazyCheckReadinessQuery, useCheckHealthQuery, useLazyCheckHealthQuery, useGetPolicyQuery, useLazyGetPolicyQuery, useSignInMutation, useRequestMagicLinkMutation, useListBudgetsQuery, useLazyListBudgetsQuery, useBlockCardMutation, useSignOutMutation, useSetPasswordMutation, useListCompanyUsersQuery, useLazyListCompanyUsersQuery, useRefreshTokensMutation, useUnblockCardMutation, useGetChargeTokenQuery, useLazyGetChargeTokenQuery, useListTransactionsQuery, useLazyListTransactionsQuery, useGetCompanyQuery, useLazyGetCompanyQuery, useListAuditLogQuery, useLazyListAuditLogQuery, useRedeemMagicLinkMutation, useLinkCompanyMutation, useReportChargeTokenMutation, useRequestChargeTokenMutation, useProvisionWalletMutation, useActivateChargeTokenMutation, useMarkChargeTokenPromptShownMutation, useGetDefaultPolicyQuery, useLazyGetDefaultPolicyQuery, useSetDefaultPolicyMutation, useRotateInviteCodeMutation, useGetUserPolicyQuery, useLazyGetUserPolicyQuery, useSetUserPolicyMutation, useGetTransactionQuery, useLazyGetTransactionQuery, useDeactivateUserMutation, } = injectedRtkApi;
+export const { useGetMeQuery, useLazyGetMeQuery, useUpdateMeMutation, useDeleteAccountMutation, useGetCardQuery, useLazyGetCardQuery, useUpdateCardMutation, useCheckReadinessQuery, useLazyCheckReadinessQuery, useListClaimsQuery, useLazyListClaimsQuery, useCreateClaimMutation, useCheckHealthQuery, useLazyCheckHealthQuery, useGetPolicyQuery, useLazyGetPolicyQuery, useSignInMutation, useRequestMagicLinkMutation, useListBudgetsQuery, useLazyListBudgetsQuery, useBlockCardMutation, useRequestStatementMutation, useSignOutMutation, useSetPasswordMutation, useListCompanyUsersQuery, useLazyListCompanyUsersQuery, useRefreshTokensMutation, useListCompanyClaimsQuery, useLazyListCompanyClaimsQuery, useUnblockCardMutation, useGetChargeTokenQuery, useLazyGetChargeTokenQuery, useListTransactionsQuery, useLazyListTransactionsQuery, useGetCompanyQuery, useLazyGetCompanyQuery, useGetClaimTotalsQuery, useLazyGetClaimTotalsQuery, useListAuditLogQuery, useLazyListAuditLogQuery, useRedeemMagicLinkMutation, useLinkCompanyMutation, useReportChargeTokenMutation, useRequestChargeTokenMutation, useProvisionWalletMutation, useActivateChargeTokenMutation, useCheckDuplicateClaimQuery, useLazyCheckDuplicateClaimQuery, useGetClaimQuery, useLazyGetClaimQuery, useCorrectClaimMutation, useMarkChargeTokenPromptShownMutation, useGetDefaultPolicyQuery, useLazyGetDefaultPolicyQuery, useSetDefaultPolicyMutation, useGetReceiptQuery, useLazyGetReceiptQuery, useUploadReceiptMutation, useRotateInviteCodeMutation, useGetUserPolicyQuery, useLazyGetUserPolicyQuery, useSetUserPolicyMutation, useGetTransactionQuery, useLazyGetTransactionQuery, useRejectClaimMutation, useApproveClaimMutation, useDeactivateUserMutation, } = injectedRtkApi;

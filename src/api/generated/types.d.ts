@@ -19,6 +19,18 @@ export type UpdateCardApiArg = {
 export type CheckReadinessApiResponse =
   /** status 200 Successful response */ ReadinessResponse;
 export type CheckReadinessApiArg = void;
+export type ListClaimsApiResponse =
+  /** status 200 Successful response */ ClaimListResponse;
+export type ListClaimsApiArg = {
+  limit?: number;
+  status?: ClaimStatus[];
+  cursor?: string | null;
+};
+export type CreateClaimApiResponse =
+  /** status 201 Successful response */ ClaimResponse;
+export type CreateClaimApiArg = {
+  createClaimRequest: CreateClaimRequest;
+};
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
 export type GetPolicyApiResponse =
@@ -39,6 +51,11 @@ export type ListBudgetsApiArg = void;
 export type BlockCardApiResponse =
   /** status 200 Successful response */ CardResponse;
 export type BlockCardApiArg = void;
+export type RequestStatementApiResponse =
+  /** status 202 Successful response */ StatementResponse;
+export type RequestStatementApiArg = {
+  statementRequest: StatementRequest;
+};
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
 export type SetPasswordApiResponse = unknown;
@@ -55,6 +72,13 @@ export type ListCompanyUsersApiArg = {
 export type RefreshTokensApiResponse =
   /** status 200 Successful response */ TokenPairResponse;
 export type RefreshTokensApiArg = void;
+export type ListCompanyClaimsApiResponse =
+  /** status 200 Successful response */ ReviewClaimListResponse;
+export type ListCompanyClaimsApiArg = {
+  limit?: number;
+  status?: ClaimStatus[];
+  cursor?: string | null;
+};
 export type UnblockCardApiResponse =
   /** status 200 Successful response */ CardResponse;
 export type UnblockCardApiArg = void;
@@ -71,6 +95,9 @@ export type ListTransactionsApiArg = {
 export type GetCompanyApiResponse =
   /** status 200 Successful response */ CompanyResponse;
 export type GetCompanyApiArg = void;
+export type GetClaimTotalsApiResponse =
+  /** status 200 Successful response */ ClaimTotalsResponse;
+export type GetClaimTotalsApiArg = void;
 export type ListAuditLogApiResponse =
   /** status 200 Successful response */ AuditLogResponse;
 export type ListAuditLogApiArg = {
@@ -107,6 +134,23 @@ export type ActivateChargeTokenApiResponse =
 export type ActivateChargeTokenApiArg = {
   tokenActivationRequest: TokenActivationRequest;
 };
+export type CheckDuplicateClaimApiResponse =
+  /** status 200 Successful response */ DuplicateCheckResponse;
+export type CheckDuplicateClaimApiArg = {
+  amountCents: number;
+  date: string;
+};
+export type GetClaimApiResponse =
+  /** status 200 Successful response */ ClaimResponse;
+export type GetClaimApiArg = {
+  claimId: string;
+};
+export type CorrectClaimApiResponse =
+  /** status 200 Successful response */ ClaimResponse;
+export type CorrectClaimApiArg = {
+  claimId: string;
+  correctClaimRequest: CorrectClaimRequest;
+};
 export type MarkChargeTokenPromptShownApiResponse =
   /** status 200 Successful response */ ChargeTokenResponse;
 export type MarkChargeTokenPromptShownApiArg = void;
@@ -117,6 +161,17 @@ export type SetDefaultPolicyApiResponse =
   /** status 200 Successful response */ PolicySettings;
 export type SetDefaultPolicyApiArg = {
   policySettings: PolicySettings;
+};
+export type GetReceiptApiResponse = /** status 200 Successful response */ Blob;
+export type GetReceiptApiArg = {
+  claimId: string;
+  size?: ReceiptSize;
+};
+export type UploadReceiptApiResponse =
+  /** status 200 Successful response */ ClaimResponse;
+export type UploadReceiptApiArg = {
+  claimId: string;
+  receiptUploadRequest: ReceiptUploadRequest;
 };
 export type RotateInviteCodeApiResponse =
   /** status 200 Successful response */ CompanyResponse;
@@ -136,6 +191,17 @@ export type GetTransactionApiResponse =
   /** status 200 Successful response */ TransactionResponse;
 export type GetTransactionApiArg = {
   transactionId: string;
+};
+export type RejectClaimApiResponse =
+  /** status 200 Successful response */ ClaimResponse;
+export type RejectClaimApiArg = {
+  claimId: string;
+  rejectClaimRequest: RejectClaimRequest;
+};
+export type ApproveClaimApiResponse =
+  /** status 200 Successful response */ ClaimResponse;
+export type ApproveClaimApiArg = {
+  claimId: string;
 };
 export type DeactivateUserApiResponse =
   /** status 200 Successful response */ CompanyUserResponse;
@@ -165,6 +231,10 @@ export type ErrorCode =
   | "card_not_issued"
   | "charge_token_already_requested"
   | "charge_token_not_shipped"
+  | "claim_already_submitted"
+  | "claim_date_in_future"
+  | "claim_date_too_old"
+  | "claim_not_reviewable"
   | "company_not_linked"
   | "idempotency_key_reused"
   | "incorrect_password"
@@ -174,15 +244,19 @@ export type ErrorCode =
   | "invalid_input"
   | "invalid_invite_code"
   | "invalid_magic_link"
+  | "invalid_receipt"
   | "malformed_request"
   | "method_not_allowed"
   | "not_found"
   | "rate_limited"
+  | "receipt_resolution_too_high"
+  | "receipt_too_large"
   | "region_not_allowed"
   | "request_too_large"
   | "self_deactivation"
   | "service_not_allowed"
   | "service_unavailable"
+  | "statement_period_in_future"
   | "unauthenticated"
   | "wallet_provisioning_refused";
 export type ErrorResponse = {
@@ -216,6 +290,35 @@ export type UpdateCardRequest = {
 };
 export type ReadinessResponse = {
   isRedisReachable: boolean;
+};
+export type ClaimCategory = "fuel" | "parking" | "toll" | "transit" | "other";
+export type ClaimStatus = "draft" | "submitted" | "approved" | "rejected";
+export type ClaimResponse = {
+  id: string;
+  userId: string;
+  amountCents: number;
+  date: string;
+  category: ClaimCategory;
+  note: string;
+  status: ClaimStatus;
+  rejectReason: string | null;
+  /** Changes when the receipt is replaced. */
+  receiptId: string | null;
+  receiptUri: string | null;
+  submittedAt: string | null;
+  reviewedAt: string | null;
+};
+export type ClaimListResponse = {
+  items: ClaimResponse[];
+  nextCursor: string | null;
+};
+export type CreateClaimRequest = {
+  amountCents: number;
+  /** Today in Amsterdam, or at most 90 days earlier. */
+  date: string;
+  category: ClaimCategory;
+  note?: string;
+  idempotencyKey: string;
 };
 export type Service =
   "fuel" | "charge" | "park" | "garage" | "wash" | "expense";
@@ -260,6 +363,15 @@ export type BudgetListResponse = {
   /** Includes services that are no longer enabled. */
   totalSpentCents: number;
 };
+export type StatementResponse = {
+  id: string;
+  period: string;
+  /** The address that receives the download link. */
+  email: string;
+};
+export type StatementRequest = {
+  period: string;
+};
 export type SetPasswordRequest = {
   /** Not needed for a first password, or within 15 minutes of a reset link. */
   currentPassword?: string | null;
@@ -274,6 +386,31 @@ export type CompanyUserResponse = {
 };
 export type CompanyUserListResponse = {
   items: CompanyUserResponse[];
+  nextCursor: string | null;
+};
+export type ClaimantResponse = {
+  name: string | null;
+  email: string | null;
+};
+export type ReviewClaimResponse = {
+  id: string;
+  userId: string;
+  amountCents: number;
+  date: string;
+  category: ClaimCategory;
+  note: string;
+  status: ClaimStatus;
+  rejectReason: string | null;
+  /** Changes when the receipt is replaced. */
+  receiptId: string | null;
+  receiptUri: string | null;
+  submittedAt: string | null;
+  reviewedAt: string | null;
+  user: ClaimantResponse;
+  isPossibleDuplicate: boolean;
+};
+export type ReviewClaimListResponse = {
+  items: ReviewClaimResponse[];
   nextCursor: string | null;
 };
 export type ChargeTokenState =
@@ -361,6 +498,12 @@ export type CompanyResponse = {
   name: string;
   inviteCode: string;
 };
+export type ClaimTotalsResponse = {
+  awaitingApprovalCents: number;
+  /** Approved in the month that starts on `periodStart`. */
+  approvedCents: number;
+  periodStart: string;
+};
 export type AuditLogEntryResponse = {
   adminId: string;
   action: string;
@@ -444,10 +587,32 @@ export type WalletProvisionRequest =
 export type TokenActivationRequest = {
   printedNumber: string;
 };
+export type DuplicateCheckResponse = {
+  duplicateOf: ("claim" | "payment") | null;
+  /** The merchant of the matching payment. */
+  merchantName: string | null;
+};
+export type CorrectClaimRequest = {
+  amountCents: number;
+  /** Today in Amsterdam, or at most 90 days earlier. */
+  date: string;
+  category: ClaimCategory;
+  note?: string;
+  /** Keeps a repeated correction from being submitted twice. */
+  idempotencyKey?: string | null;
+};
 export type PolicySettings = {
   services: Service[];
   region: Region;
   limitCentsByService: {
     [key: string]: number;
   };
+};
+export type ReceiptSize = "full" | "thumbnail";
+export type ReceiptUploadRequest = {
+  file: Blob;
+};
+export type RejectClaimRequest = {
+  /** Shown to the driver. */
+  reason: string;
 };
