@@ -1,3 +1,71 @@
+from typing import BinaryIO
+from uuid import UUID
+
+import click
 from flask.cli import AppGroup
 
-command_group = AppGroup("claims")
+from ritpas.claims import queries, review
+from ritpas.claims.models import ExpenseClaim
+from ritpas.claims.receipts import read_receipt
+from ritpas.claims.schemas import RejectClaimRequest
+from ritpas.core.commands import report_errors
+from ritpas.core.database import db
+
+command_group = AppGroup("claims", help="Review expense claims.")
+
+
+def format_claim(claim: ExpenseClaim) -> str:
+    euros, cents = divmod(claim.amount_cents, 100)
+    columns = [
+        claim.id,
+        claim.date,
+        f"EUR {euros}.{cents:02}",
+        claim.category,
+        claim.user.email or claim.user_id,
+        # repr escapes the line breaks and terminal control codes that a note can contain.
+        repr(claim.note),
+    ]
+    if claim.is_possible_duplicate:
+        columns.append("possible duplicate")
+    return "\t".join(map(str, columns))
+
+
+@command_group.command("list")
+@click.option("--limit", type=click.IntRange(1, 100_000), default=1000, show_default=True)
+def list_claims(limit: int) -> None:
+    """List the claims that await review, oldest first."""
+    claims = queries.list_submitted_claims(limit)
+    for claim in claims:
+        click.echo(format_claim(claim))
+    if not claims:
+        click.echo("No claims await review.", err=True)
+
+
+@command_group.command("receipt")
+@click.argument("claim_id", type=click.UUID)
+@click.argument("output_file", type=click.File("wb"))
+def export_receipt(claim_id: UUID, output_file: BinaryIO) -> None:
+    """Write a claim's receipt, a JPEG image, to OUTPUT_FILE."""
+    claim = db.session.get(ExpenseClaim, claim_id)
+    if claim is None or claim.receipt_id is None:
+        raise click.ClickException(f"No receipt exists for claim_id={claim_id}.")
+    output_file.write(read_receipt(claim.receipt_id))
+
+
+@command_group.command("approve")
+@click.argument("claim_id", type=click.UUID)
+@report_errors()
+def approve_claim(claim_id: UUID) -> None:
+    """Approve a submitted claim."""
+    review.approve_claim(claim_id)
+    click.echo(f"Approved claim {claim_id}")
+
+
+@command_group.command("reject")
+@click.argument("claim_id", type=click.UUID)
+@click.option("--reason", required=True, help="Shown to the driver.")
+@report_errors()
+def reject_claim(claim_id: UUID, reason: str) -> None:
+    """Reject a submitted claim, and release its amount from the budget."""
+    review.reject_claim(claim_id, RejectClaimRequest(reason=reason).reason)
+    click.echo(f"Rejected claim {claim_id}")

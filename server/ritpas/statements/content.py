@@ -1,0 +1,75 @@
+"""What a statement reports. The PDF, the CSV file and the archive all render this."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from decimal import Decimal
+from itertools import count
+
+from sqlalchemy import select
+
+from ritpas.accounts.models import Company, User
+from ritpas.claims.models import ExpenseClaim
+from ritpas.core.database import db
+from ritpas.statements.periods import Period
+from ritpas.statements.texts import Translator
+from ritpas.transactions.models import SPENT_STATUSES, Transaction
+
+
+@dataclass(frozen=True)
+class StatementLine:
+    transaction: Transaction
+    claim: ExpenseClaim | None
+    # Such as `bon-001.jpg`; None unless the line is a claim.
+    receipt_file_name: str | None
+    service_name: str
+    description: str
+
+
+@dataclass(frozen=True)
+class StatementContent:
+    user: User
+    company: Company
+    period: Period
+    translator: Translator
+    lines: Sequence[StatementLine]
+
+
+def convert_to_euros(cents: int) -> Decimal:
+    return Decimal(cents).scaleb(-2)
+
+
+def load_content(user: User, period: Period) -> StatementContent:
+    """Select by budget month and omit what was not spent, so the totals equal the app's."""
+    rows = db.session.execute(
+        select(Transaction, ExpenseClaim)
+        .outerjoin(ExpenseClaim, ExpenseClaim.id == Transaction.claim_id)
+        .where(
+            Transaction.user_id == user.id,
+            Transaction.budget_month >= period.start_date,
+            Transaction.budget_month < period.end_date,
+            Transaction.status.in_(SPENT_STATUSES),
+        )
+        .order_by(Transaction.occurred_at, Transaction.id)
+    )
+    translator = Translator(user.locale)
+    receipt_numbers = count(1)
+    lines = [
+        build_line(translator, transaction, claim, next(receipt_numbers) if claim else None)
+        for transaction, claim in rows
+    ]
+    return StatementContent(user, user.linked_company, period, translator, lines)
+
+
+def build_line(
+    translator: Translator,
+    transaction: Transaction,
+    claim: ExpenseClaim | None,
+    receipt_number: int | None,
+) -> StatementLine:
+    service_name = translator.get_text(f"service.{transaction.service or 'other'}")
+    if claim is None:
+        merchant = ", ".join(filter(None, [transaction.merchant_name, transaction.city]))
+        return StatementLine(transaction, None, None, service_name, merchant or service_name)
+    file_name = translator.get_text("receipt_file_name", number=receipt_number)
+    category_name = translator.get_text(f"category.{claim.category}")
+    return StatementLine(transaction, claim, file_name, service_name, category_name)
