@@ -1,0 +1,82 @@
+"""Authentication, the party check and the response envelope of the inbound OCPI modules."""
+
+import base64
+from http import HTTPStatus
+from typing import Any, cast
+
+from flask import Response, g, jsonify, request
+from pydantic_core import to_jsonable_python
+
+from ritpas.core.clock import get_current_time
+from ritpas.operators.errors import OcpiError, OcpiStatus
+from ritpas.operators.models import Operator
+from ritpas.operators.ocpi_types import format_ocpi_timestamp
+from ritpas.operators.queries import find_operator_by_token, has_party
+
+HANDSHAKE_BLUEPRINTS = frozenset({"ocpi.versions", "ocpi.credentials"})
+
+
+def build_ocpi_response(
+    data: Any = None,
+    *,
+    status_code: OcpiStatus = OcpiStatus.SUCCESS,
+    message: str = "Success",
+    http_status: int = HTTPStatus.OK,
+) -> Response:
+    response = jsonify(
+        **({} if data is None else {"data": to_jsonable_python(data)}),
+        status_code=status_code,
+        status_message=message,
+        timestamp=format_ocpi_timestamp(get_current_time()),
+    )
+    response.status_code = http_status
+    return response
+
+
+def list_candidate_tokens(authorization_header: str) -> list[str]:
+    """Peers send the token unencoded, in Base64, or in Base64 with a trailing newline."""
+    scheme, _, value = authorization_header.partition(" ")
+    if scheme.lower() != "token":
+        return []
+    try:
+        return [value, base64.b64decode(value, validate=True).decode().removesuffix("\n")]
+    except ValueError:
+        return [value]
+
+
+def authenticate_operator() -> None:
+    tokens = list_candidate_tokens(request.headers.get("Authorization", ""))
+    operator = find_operator_by_token(tokens)
+    if operator is None or not (
+        operator.registered_at or request.blueprint in HANDSHAKE_BLUEPRINTS
+    ):
+        message = "the credentials token is missing or not valid for this module"
+        raise OcpiError(OcpiStatus.CLIENT_ERROR, message, HTTPStatus.UNAUTHORIZED)
+    g.operator = operator
+
+
+def get_current_operator() -> Operator:
+    return cast(Operator, g.operator)
+
+
+def check_party(country_code: str, party_id: str) -> None:
+    """Answer 404 unless the party is in the caller's credentials."""
+    if not has_party(get_current_operator(), country_code, party_id):
+        message = f"party={country_code}/{party_id} is not in your credentials"
+        raise OcpiError(OcpiStatus.INVALID_PARAMETERS, message, HTTPStatus.NOT_FOUND)
+
+
+def read_json_object() -> dict[str, Any]:
+    body = request.get_json(force=True)
+    if not isinstance(body, dict):
+        message = "the body must be a JSON object"
+        raise OcpiError(OcpiStatus.INVALID_PARAMETERS, message, HTTPStatus.BAD_REQUEST)
+    return body
+
+
+def check_identifiers(body: dict[str, Any], **url_values: str) -> None:
+    """Refuse a body in which a field named in `url_values` differs from the URL."""
+    for name, url_value in url_values.items():
+        if name in body and str(body[name]).upper() != url_value.upper():
+            message = f"{name} in the body differs from {url_value!r} in the URL"
+            raise OcpiError(OcpiStatus.INVALID_PARAMETERS, message)
