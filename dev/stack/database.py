@@ -1,0 +1,105 @@
+"""Checks PostgreSQL and Redis, and manages the database of one stack.
+
+Usage: python database.py prepare|mark-seeded|remove
+A failure prints one line to stderr and exits with code 1.
+"""
+
+import os
+import sys
+
+import psycopg
+import redis
+from psycopg import sql
+from sqlalchemy import make_url
+
+# The database's comment from its creation until the seed has finished. Only a database with
+# this comment is ever recreated.
+INCOMPLETE_SEED_COMMENT = "Ritpas dev seed is incomplete"
+CONNECT_TIMEOUT_SECONDS = 5
+
+DATABASE_URL = make_url(os.environ["DATABASE_URL"]).set(drivername="postgresql")
+DATABASE_NAME = DATABASE_URL.database or ""
+
+
+def connect_postgres(database_name: str) -> psycopg.Connection:
+    url = DATABASE_URL.set(database=database_name).render_as_string(hide_password=False)
+    return psycopg.connect(url, autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS)
+
+
+def connect_redis() -> redis.Redis:
+    return redis.Redis.from_url(
+        os.environ["REDIS_URL"], socket_connect_timeout=CONNECT_TIMEOUT_SECONDS
+    )
+
+
+def execute_statement(template: str, comment: str | None = None) -> None:
+    with connect_postgres("postgres") as connection:
+        connection.execute(
+            sql.SQL(template).format(name=sql.Identifier(DATABASE_NAME), comment=comment)
+        )
+
+
+def delete_redis_keys() -> None:
+    client = connect_redis()
+    for key in client.scan_iter(f"{os.environ['REDIS_KEY_PREFIX']}:*"):
+        client.delete(key)
+
+
+def has_tables() -> bool:
+    with connect_postgres(DATABASE_NAME) as connection:
+        query = "SELECT 1 FROM pg_tables WHERE schemaname = 'public'"
+        return connection.execute(query).fetchone() is not None
+
+
+def prepare_database() -> None:
+    """Create the database if needed, and print `empty` or `seeded`."""
+    connect_redis().ping()
+    with connect_postgres("postgres") as connection:
+        row = connection.execute(
+            "SELECT shobj_description(oid, 'pg_database') FROM pg_database WHERE datname = %s",
+            [DATABASE_NAME],
+        ).fetchone()
+
+    if row is None or row[0] == INCOMPLETE_SEED_COMMENT:
+        remove_database()
+        execute_statement("CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'")
+
+    if has_tables():
+        sys.stdout.write("seeded")
+    else:
+        execute_statement("COMMENT ON DATABASE {name} IS {comment}", INCOMPLETE_SEED_COMMENT)
+        sys.stdout.write("empty")
+
+
+def mark_seeded() -> None:
+    execute_statement("COMMENT ON DATABASE {name} IS NULL")
+
+
+def remove_database() -> None:
+    execute_statement("DROP DATABASE IF EXISTS {name} WITH (FORCE)")
+    delete_redis_keys()
+
+
+def get_first_line(error: Exception) -> str:
+    return str(error).splitlines()[0]
+
+
+def main() -> None:
+    commands = {"prepare": prepare_database, "mark-seeded": mark_seeded, "remove": remove_database}
+    try:
+        commands[sys.argv[1]]()
+    except psycopg.errors.InsufficientPrivilege as error:
+        sys.exit(
+            "The PostgreSQL role must be allowed to create databases: grant it CREATEDB, "
+            f"or set DATABASE_URL ({get_first_line(error)})."
+        )
+    except psycopg.OperationalError as error:
+        sys.exit(
+            f"Cannot connect to PostgreSQL: start it, or set DATABASE_URL ({get_first_line(error)})."
+        )
+    except redis.RedisError as error:
+        sys.exit(f"Cannot connect to Redis: start it, or set REDIS_URL ({get_first_line(error)}).")
+
+
+if __name__ == "__main__":
+    main()
