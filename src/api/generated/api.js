@@ -5,6 +5,8 @@ export const addTagTypes = [
     "Card",
     "Health",
     "Claims",
+    "Geo",
+    "Locations",
     "Policy",
     "Budgets",
     "Statements",
@@ -73,6 +75,39 @@ const injectedRtkApi = api
             query: () => ({ url: `/health` }),
             providesTags: ["Health"],
         }),
+        getRoute: build.query({
+            query: (queryArg) => ({
+                url: `/geo/route`,
+                params: {
+                    types: queryArg.types,
+                    fuelNetwork: queryArg.fuelNetwork,
+                    fuelType: queryArg.fuelType,
+                    connectorType: queryArg.connectorType,
+                    minKw: queryArg.minKw,
+                    availableOnly: queryArg.availableOnly,
+                    originLat: queryArg.originLat,
+                    originLon: queryArg.originLon,
+                    destinationLat: queryArg.destinationLat,
+                    destinationLon: queryArg.destinationLon,
+                },
+            }),
+            providesTags: ["Geo"],
+        }),
+        listLocations: build.query({
+            query: (queryArg) => ({
+                url: `/locations`,
+                params: {
+                    types: queryArg.types,
+                    fuelNetwork: queryArg.fuelNetwork,
+                    fuelType: queryArg.fuelType,
+                    connectorType: queryArg.connectorType,
+                    minKw: queryArg.minKw,
+                    availableOnly: queryArg.availableOnly,
+                    bbox: queryArg.bbox,
+                },
+            }),
+            providesTags: ["Locations"],
+        }),
         getPolicy: build.query({
             query: () => ({ url: `/me/policy` }),
             providesTags: ["Policy"],
@@ -100,6 +135,17 @@ const injectedRtkApi = api
         blockCard: build.mutation({
             query: () => ({ url: `/card/block`, method: "POST" }),
             invalidatesTags: ["Card"],
+        }),
+        searchDestinations: build.query({
+            query: (queryArg) => ({
+                url: `/geo/search`,
+                params: {
+                    q: queryArg.q,
+                    lat: queryArg.lat,
+                    lon: queryArg.lon,
+                },
+            }),
+            providesTags: ["Geo"],
         }),
         requestStatement: build.mutation({
             query: (queryArg) => ({
@@ -184,6 +230,34 @@ const injectedRtkApi = api
             }),
             providesTags: ["Admin"],
         }),
+        listZonesByCode: build.query({
+            query: (queryArg) => ({
+                url: `/locations/zones`,
+                params: {
+                    code: queryArg.code,
+                },
+            }),
+            providesTags: ["Locations"],
+        }),
+        listNearbyLocations: build.query({
+            query: (queryArg) => ({
+                url: `/locations/nearby`,
+                params: {
+                    lat: queryArg.lat,
+                    lon: queryArg.lon,
+                    types: queryArg.types,
+                    fuelNetwork: queryArg.fuelNetwork,
+                    fuelType: queryArg.fuelType,
+                    connectorType: queryArg.connectorType,
+                    minKw: queryArg.minKw,
+                    availableOnly: queryArg.availableOnly,
+                    sort: queryArg.sort,
+                    radiusMeters: queryArg.radiusMeters,
+                    limit: queryArg.limit,
+                },
+            }),
+            providesTags: ["Locations"],
+        }),
         redeemMagicLink: build.mutation({
             query: (queryArg) => ({
                 url: `/auth/magic/redeem`,
@@ -256,6 +330,16 @@ const injectedRtkApi = api
             }),
             invalidatesTags: ["Claims"],
         }),
+        listZonesAtPosition: build.query({
+            query: (queryArg) => ({
+                url: `/locations/zones/nearby`,
+                params: {
+                    lat: queryArg.lat,
+                    lon: queryArg.lon,
+                },
+            }),
+            providesTags: ["Locations"],
+        }),
         markChargeTokenPromptShown: build.mutation({
             query: () => ({ url: `/charge-token/prompt-shown`, method: "POST" }),
             invalidatesTags: ["ChargeToken"],
@@ -271,6 +355,20 @@ const injectedRtkApi = api
                 body: queryArg.policySettings,
             }),
             invalidatesTags: ["Admin"],
+        }),
+        getLocation: build.query({
+            query: (queryArg) => ({
+                url: `/locations/${encodeURIComponent(String(queryArg.locationId))}`,
+                params: {
+                    types: queryArg.types,
+                    fuelNetwork: queryArg.fuelNetwork,
+                    fuelType: queryArg.fuelType,
+                    connectorType: queryArg.connectorType,
+                    minKw: queryArg.minKw,
+                    availableOnly: queryArg.availableOnly,
+                },
+            }),
+            providesTags: ["Locations"],
         }),
         getReceipt: build.query({
             query: (queryArg) => ({
@@ -342,4 +440,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useGetMeQuery, useLazyGetMeQuery, useUpdateMeMutation, useDeleteAccountMutation, useGetCardQuery, useLazyGetCardQuery, useUpdateCardMutation, useCheckReadinessQuery, useLazyCheckReadinessQuery, useListClaimsQuery, useLazyListClaimsQuery, useCreateClaimMutation, useCheckHealthQuery, useLazyCheckHealthQuery, useGetPolicyQuery, useLazyGetPolicyQuery, useSignInMutation, useRequestMagicLinkMutation, useListBudgetsQuery, useLazyListBudgetsQuery, useBlockCardMutation, useRequestStatementMutation, useSignOutMutation, useSetPasswordMutation, useListCompanyUsersQuery, useLazyListCompanyUsersQuery, useRefreshTokensMutation, useListCompanyClaimsQuery, useLazyListCompanyClaimsQuery, useUnblockCardMutation, useGetChargeTokenQuery, useLazyGetChargeTokenQuery, useListTransactionsQuery, useLazyListTransactionsQuery, useGetCompanyQuery, useLazyGetCompanyQuery, useGetClaimTotalsQuery, useLazyGetClaimTotalsQuery, useListAuditLogQuery, useLazyListAuditLogQuery, useRedeemMagicLinkMutation, useLinkCompanyMutation, useReportChargeTokenMutation, useRequestChargeTokenMutation, useProvisionWalletMutation, useActivateChargeTokenMutation, useCheckDuplicateClaimQuery, useLazyCheckDuplicateClaimQuery, useGetClaimQuery, useLazyGetClaimQuery, useCorrectClaimMutation, useMarkChargeTokenPromptShownMutation, useGetDefaultPolicyQuery, useLazyGetDefaultPolicyQuery, useSetDefaultPolicyMutation, useGetReceiptQuery, useLazyGetReceiptQuery, useUploadReceiptMutation, useRotateInviteCodeMutation, useGetUserPolicyQuery, useLazyGetUserPolicyQuery, useSetUserPolicyMutation, useGetTransactionQuery, useLazyGetTransactionQuery, useRejectClaimMutation, useApproveClaimMutation, useDeactivateUserMutation, } = injectedRtkApi;
+export const { useGetMeQuery, useLazyGetMeQuery, useUpdateMeMutation, useDeleteAccountMutation, useGetCardQuery, useLazyGetCardQuery, useUpdateCardMutation, useCheckReadinessQuery, useLazyCheckReadinessQuery, useListClaimsQuery, useLazyListClaimsQuery, useCreateClaimMutation, useCheckHealthQuery, useLazyCheckHealthQuery, useGetRouteQuery, useLazyGetRouteQuery, useListLocationsQuery, useLazyListLocationsQuery, useGetPolicyQuery, useLazyGetPolicyQuery, useSignInMutation, useRequestMagicLinkMutation, useListBudgetsQuery, useLazyListBudgetsQuery, useBlockCardMutation, useSearchDestinationsQuery, useLazySearchDestinationsQuery, useRequestStatementMutation, useSignOutMutation, useSetPasswordMutation, useListCompanyUsersQuery, useLazyListCompanyUsersQuery, useRefreshTokensMutation, useListCompanyClaimsQuery, useLazyListCompanyClaimsQuery, useUnblockCardMutation, useGetChargeTokenQuery, useLazyGetChargeTokenQuery, useListTransactionsQuery, useLazyListTransactionsQuery, useGetCompanyQuery, useLazyGetCompanyQuery, useGetClaimTotalsQuery, useLazyGetClaimTotalsQuery, useListAuditLogQuery, useLazyListAuditLogQuery, useListZonesByCodeQuery, useLazyListZonesByCodeQuery, useListNearbyLocationsQuery, useLazyListNearbyLocationsQuery, useRedeemMagicLinkMutation, useLinkCompanyMutation, useReportChargeTokenMutation, useRequestChargeTokenMutation, useProvisionWalletMutation, useActivateChargeTokenMutation, useCheckDuplicateClaimQuery, useLazyCheckDuplicateClaimQuery, useGetClaimQuery, useLazyGetClaimQuery, useCorrectClaimMutation, useListZonesAtPositionQuery, useLazyListZonesAtPositionQuery, useMarkChargeTokenPromptShownMutation, useGetDefaultPolicyQuery, useLazyGetDefaultPolicyQuery, useSetDefaultPolicyMutation, useGetLocationQuery, useLazyGetLocationQuery, useGetReceiptQuery, useLazyGetReceiptQuery, useUploadReceiptMutation, useRotateInviteCodeMutation, useGetUserPolicyQuery, useLazyGetUserPolicyQuery, useSetUserPolicyMutation, useGetTransactionQuery, useLazyGetTransactionQuery, useRejectClaimMutation, useApproveClaimMutation, useDeactivateUserMutation, } = injectedRtkApi;

@@ -33,6 +33,31 @@ export type CreateClaimApiArg = {
 };
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
+export type GetRouteApiResponse =
+  /** status 200 Successful response */ RouteResponse;
+export type GetRouteApiArg = {
+  types?: LocationType[];
+  fuelNetwork?: "discount" | "extended";
+  fuelType?: FuelType | null;
+  connectorType?: ("type2" | "ccs" | "chademo") | null;
+  minKw?: PowerClass;
+  availableOnly?: boolean;
+  originLat: number;
+  originLon: number;
+  destinationLat: number;
+  destinationLon: number;
+};
+export type ListLocationsApiResponse =
+  /** status 200 Successful response */ ViewportResponse;
+export type ListLocationsApiArg = {
+  types?: LocationType[];
+  fuelNetwork?: "discount" | "extended";
+  fuelType?: FuelType | null;
+  connectorType?: ("type2" | "ccs" | "chademo") | null;
+  minKw?: PowerClass;
+  availableOnly?: boolean;
+  bbox: string;
+};
 export type GetPolicyApiResponse =
   /** status 200 Successful response */ PolicyResponse;
 export type GetPolicyApiArg = void;
@@ -51,6 +76,13 @@ export type ListBudgetsApiArg = void;
 export type BlockCardApiResponse =
   /** status 200 Successful response */ CardResponse;
 export type BlockCardApiArg = void;
+export type SearchDestinationsApiResponse =
+  /** status 200 Successful response */ DestinationList;
+export type SearchDestinationsApiArg = {
+  q: string;
+  lat?: number | null;
+  lon?: number | null;
+};
 export type RequestStatementApiResponse =
   /** status 202 Successful response */ StatementResponse;
 export type RequestStatementApiArg = {
@@ -104,6 +136,26 @@ export type ListAuditLogApiArg = {
   limit?: number;
   cursor?: string | null;
 };
+export type ListZonesByCodeApiResponse =
+  /** status 200 Successful response */ LocationList;
+export type ListZonesByCodeApiArg = {
+  code: string;
+};
+export type ListNearbyLocationsApiResponse =
+  /** status 200 Successful response */ NearbyLocationList;
+export type ListNearbyLocationsApiArg = {
+  lat: number;
+  lon: number;
+  types?: LocationType[];
+  fuelNetwork?: "discount" | "extended";
+  fuelType?: FuelType | null;
+  connectorType?: ("type2" | "ccs" | "chademo") | null;
+  minKw?: PowerClass;
+  availableOnly?: boolean;
+  sort?: "distance" | "price";
+  radiusMeters?: number;
+  limit?: number;
+};
 export type RedeemMagicLinkApiResponse =
   /** status 200 Successful response */ MagicLinkSignInResponse;
 export type RedeemMagicLinkApiArg = {
@@ -151,6 +203,12 @@ export type CorrectClaimApiArg = {
   claimId: string;
   correctClaimRequest: CorrectClaimRequest;
 };
+export type ListZonesAtPositionApiResponse =
+  /** status 200 Successful response */ NearbyLocationList;
+export type ListZonesAtPositionApiArg = {
+  lat: number;
+  lon: number;
+};
 export type MarkChargeTokenPromptShownApiResponse =
   /** status 200 Successful response */ ChargeTokenResponse;
 export type MarkChargeTokenPromptShownApiArg = void;
@@ -161,6 +219,17 @@ export type SetDefaultPolicyApiResponse =
   /** status 200 Successful response */ PolicySettings;
 export type SetDefaultPolicyApiArg = {
   policySettings: PolicySettings;
+};
+export type GetLocationApiResponse =
+  /** status 200 Successful response */ LocationResponse;
+export type GetLocationApiArg = {
+  locationId: string;
+  types?: LocationType[];
+  fuelNetwork?: "discount" | "extended";
+  fuelType?: FuelType | null;
+  connectorType?: ("type2" | "ccs" | "chademo") | null;
+  minKw?: PowerClass;
+  availableOnly?: boolean;
 };
 export type GetReceiptApiResponse = /** status 200 Successful response */ Blob;
 export type GetReceiptApiArg = {
@@ -253,6 +322,10 @@ export type ErrorCode =
   | "receipt_too_large"
   | "region_not_allowed"
   | "request_too_large"
+  | "route_not_found"
+  | "route_too_long"
+  | "routing_unavailable"
+  | "search_unavailable"
   | "self_deactivation"
   | "service_not_allowed"
   | "service_unavailable"
@@ -320,6 +393,79 @@ export type CreateClaimRequest = {
   note?: string;
   idempotencyKey: string;
 };
+export type LocationType = "fuel" | "charge" | "park_zone" | "garage" | "wash";
+export type Network = "discount" | "extended" | "standalone" | "none";
+export type Price = {
+  cents: number;
+  currency: string;
+  unit: "litre" | "kwh" | "hour";
+};
+export type RouteStop = {
+  id: string;
+  type: LocationType;
+  name: string;
+  lat: number;
+  lon: number;
+  countryCode: string;
+  network: Network;
+  address: string | null;
+  city: string | null;
+  zoneCode: string | null;
+  /** Of `fuelType` (default euro95), of the cheapest connector, or per hour. */
+  price: Price | null;
+  /** Charge points; each serves one car at a time. */
+  evseCount: number | null;
+  availableCount: number | null;
+  maxKw: number | null;
+  metersAlongRoute: number;
+  metersFromRoute: number;
+  /** Has the lowest of several prices of its type's stops. */
+  isCheapest: boolean;
+};
+export type RouteResponse = {
+  distanceMeters: number;
+  durationSeconds: number;
+  /** [lon, lat] pairs, within 10 m of the road. */
+  coordinates: number[][];
+  /** Markers this close to the line are on the route. */
+  corridorMeters: number;
+  /** In driving order. */
+  stops: RouteStop[];
+};
+export type FuelType =
+  "euro95" | "super98" | "diesel" | "hvo100" | "lpg" | "cng" | "adblue";
+export type PowerClass = 0 | 22 | 50 | 150 | 300;
+export type LocationSummary = {
+  id: string;
+  type: LocationType;
+  name: string;
+  lat: number;
+  lon: number;
+  countryCode: string;
+  network: Network;
+  address: string | null;
+  city: string | null;
+  zoneCode: string | null;
+  /** Of `fuelType` (default euro95), of the cheapest connector, or per hour. */
+  price: Price | null;
+  /** Charge points; each serves one car at a time. */
+  evseCount: number | null;
+  availableCount: number | null;
+  maxKw: number | null;
+};
+export type Cluster = {
+  /** level/x/y of the grid cell; stable while the map pans. */
+  id: string;
+  lat: number;
+  lon: number;
+  locationCount: number;
+  /** [minLon, minLat, maxLon, maxLat] of the grid cell. */
+  bbox: number[];
+};
+export type ViewportResponse = {
+  locations: LocationSummary[];
+  clusters: Cluster[];
+};
 export type Service =
   "fuel" | "charge" | "park" | "garage" | "wash" | "expense";
 export type Region = "NL" | "BENELUX" | "EUROPE";
@@ -362,6 +508,17 @@ export type BudgetListResponse = {
   resetDate: string;
   /** Includes services that are no longer enabled. */
   totalSpentCents: number;
+};
+export type Destination = {
+  name: string;
+  /** The parts of the address that `name` lacks. */
+  description: string | null;
+  category: "city" | "address" | "poi";
+  lat: number;
+  lon: number;
+};
+export type DestinationList = {
+  items: Destination[];
 };
 export type StatementResponse = {
   id: string;
@@ -517,6 +674,31 @@ export type AuditLogResponse = {
   items: AuditLogEntryResponse[];
   nextCursor: string | null;
 };
+export type LocationList = {
+  items: LocationSummary[];
+};
+export type NearbyLocation = {
+  id: string;
+  type: LocationType;
+  name: string;
+  lat: number;
+  lon: number;
+  countryCode: string;
+  network: Network;
+  address: string | null;
+  city: string | null;
+  zoneCode: string | null;
+  /** Of `fuelType` (default euro95), of the cheapest connector, or per hour. */
+  price: Price | null;
+  /** Charge points; each serves one car at a time. */
+  evseCount: number | null;
+  availableCount: number | null;
+  maxKw: number | null;
+  distanceMeters: number;
+};
+export type NearbyLocationList = {
+  items: NearbyLocation[];
+};
 export type MagicLinkSignInResponse = {
   accessToken: string;
   refreshToken: string;
@@ -607,6 +789,88 @@ export type PolicySettings = {
   limitCentsByService: {
     [key: string]: number;
   };
+};
+export type OpeningChange = {
+  timestamp: string;
+  /** In the location's time zone; 1 is Monday. */
+  weekday: number;
+  localTime: string;
+  /** Calendar days from today in the location's time zone. */
+  dayOffset: number;
+};
+export type OpeningState = {
+  status: "open" | "closed" | "unknown";
+  isAlwaysOpen: boolean;
+  nextChange: OpeningChange | null;
+};
+export type OpeningPeriod = {
+  /** 1 is Monday. */
+  weekday: number;
+  startTime: string;
+  /** At most 24:00. If not after `startTime`, on the next day. */
+  endTime: string;
+};
+export type FuelPrice = {
+  fuel: FuelType;
+  centsPerLitre: number;
+};
+export type ConnectorType =
+  "type2" | "ccs" | "chademo" | "type1" | "domestic" | "other";
+export type ConnectorStatus = "available" | "occupied" | "offline";
+export type FeeType = "start" | "time" | "idle" | "energy" | "minimum";
+export type Fee = {
+  type: FeeType;
+  amountCents: number;
+  afterMinutes: number | null;
+  afterKwh: number | null;
+  startTime: string | null;
+  endTime: string | null;
+  weekdays: number[] | null;
+};
+export type ConnectorResponse = {
+  id: string;
+  /** Connectors of one charge point share this ID and a status. */
+  evseId: string;
+  /** As printed on the charge point. */
+  evseNumber: string | null;
+  type: ConnectorType;
+  kw: number | null;
+  status: ConnectorStatus;
+  statusUpdatedAt: string;
+  canStartRemotely: boolean;
+  tariffCentsPerKwh: number | null;
+  currency: string | null;
+  fees: Fee[];
+};
+export type WashType = "rollover" | "lane" | "self_service";
+export type LocationResponse = {
+  id: string;
+  type: LocationType;
+  name: string;
+  lat: number;
+  lon: number;
+  countryCode: string;
+  network: Network;
+  address: string | null;
+  city: string | null;
+  zoneCode: string | null;
+  /** Of `fuelType` (default euro95), of the cheapest connector, or per hour. */
+  price: Price | null;
+  /** Charge points; each serves one car at a time. */
+  evseCount: number | null;
+  availableCount: number | null;
+  maxKw: number | null;
+  postalCode: string | null;
+  operatorName: string | null;
+  timeZone: string;
+  openingState: OpeningState;
+  openingHours: OpeningPeriod[] | null;
+  fuelPrices: FuelPrice[];
+  connectors: ConnectorResponse[];
+  tariffCentsPerHour: number | null;
+  /** GeoJSON MultiPolygon coordinates: polygons, rings, then [lon, lat]. */
+  boundary: number[][][][] | null;
+  washType: WashType | null;
 };
 export type ReceiptSize = "full" | "thumbnail";
 export type ReceiptUploadRequest = {
