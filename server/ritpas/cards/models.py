@@ -1,6 +1,7 @@
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, UniqueConstraint, text
@@ -95,6 +96,9 @@ class IssuerMessage(Base):
     # The decision on a request; 0 and NULL for an event.
     approved_amount_cents: Mapped[int]
     decline_reason: Mapped[DeclineReason | None]
+
+    def get_column_values(self) -> dict[str, Any]:
+        return {column.key: getattr(self, column.key) for column in self.__table__.columns}
 
 
 class MerchantOverride(Base):
