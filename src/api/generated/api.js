@@ -5,6 +5,7 @@ export const addTagTypes = [
     "Card",
     "Health",
     "Claims",
+    "Sessions",
     "Geo",
     "Locations",
     "Policy",
@@ -13,6 +14,7 @@ export const addTagTypes = [
     "Admin",
     "ChargeToken",
     "Transactions",
+    "LicensePlates",
 ];
 const injectedRtkApi = api
     .enhanceEndpoints({
@@ -74,6 +76,25 @@ const injectedRtkApi = api
         checkHealth: build.query({
             query: () => ({ url: `/health` }),
             providesTags: ["Health"],
+        }),
+        listSessions: build.query({
+            query: (queryArg) => ({
+                url: `/sessions`,
+                params: {
+                    limit: queryArg.limit,
+                    open: queryArg.open,
+                    cursor: queryArg.cursor,
+                },
+            }),
+            providesTags: ["Sessions"],
+        }),
+        startSession: build.mutation({
+            query: (queryArg) => ({
+                url: `/sessions`,
+                method: "POST",
+                body: queryArg.startSessionRequest,
+            }),
+            invalidatesTags: ["Sessions"],
         }),
         getRoute: build.query({
             query: (queryArg) => ({
@@ -220,6 +241,18 @@ const injectedRtkApi = api
             query: () => ({ url: `/claims/totals` }),
             providesTags: ["Claims"],
         }),
+        listLicensePlates: build.query({
+            query: () => ({ url: `/license-plates` }),
+            providesTags: ["LicensePlates"],
+        }),
+        saveLicensePlate: build.mutation({
+            query: (queryArg) => ({
+                url: `/license-plates`,
+                method: "POST",
+                body: queryArg.licensePlateRequest,
+            }),
+            invalidatesTags: ["LicensePlates"],
+        }),
         listAuditLog: build.query({
             query: (queryArg) => ({
                 url: `/admin/audit-log`,
@@ -344,6 +377,12 @@ const injectedRtkApi = api
             query: () => ({ url: `/charge-token/prompt-shown`, method: "POST" }),
             invalidatesTags: ["ChargeToken"],
         }),
+        getSession: build.query({
+            query: (queryArg) => ({
+                url: `/sessions/${encodeURIComponent(String(queryArg.sessionId))}`,
+            }),
+            providesTags: ["Sessions"],
+        }),
         getDefaultPolicy: build.query({
             query: () => ({ url: `/admin/company/default-policy` }),
             providesTags: ["Admin"],
@@ -387,6 +426,20 @@ const injectedRtkApi = api
             }),
             invalidatesTags: ["Claims"],
         }),
+        deleteLicensePlate: build.mutation({
+            query: (queryArg) => ({
+                url: `/license-plates/${encodeURIComponent(String(queryArg.plateId))}`,
+                method: "DELETE",
+            }),
+            invalidatesTags: ["LicensePlates"],
+        }),
+        stopSession: build.mutation({
+            query: (queryArg) => ({
+                url: `/sessions/${encodeURIComponent(String(queryArg.sessionId))}/stop`,
+                method: "POST",
+            }),
+            invalidatesTags: ["Sessions"],
+        }),
         rotateInviteCode: build.mutation({
             query: () => ({
                 url: `/admin/company/rotate-invite-code`,
@@ -422,6 +475,14 @@ const injectedRtkApi = api
             }),
             invalidatesTags: ["Admin"],
         }),
+        setSessionEndTime: build.mutation({
+            query: (queryArg) => ({
+                url: `/sessions/${encodeURIComponent(String(queryArg.sessionId))}/end-time`,
+                method: "PUT",
+                body: queryArg.sessionEndTimeRequest,
+            }),
+            invalidatesTags: ["Sessions"],
+        }),
         approveClaim: build.mutation({
             query: (queryArg) => ({
                 url: `/admin/claims/${encodeURIComponent(String(queryArg.claimId))}/approve`,
@@ -440,4 +501,4 @@ const injectedRtkApi = api
     overrideExisting: false,
 });
 export { injectedRtkApi as api };
-export const { useGetMeQuery, useLazyGetMeQuery, useUpdateMeMutation, useDeleteAccountMutation, useGetCardQuery, useLazyGetCardQuery, useUpdateCardMutation, useCheckReadinessQuery, useLazyCheckReadinessQuery, useListClaimsQuery, useLazyListClaimsQuery, useCreateClaimMutation, useCheckHealthQuery, useLazyCheckHealthQuery, useGetRouteQuery, useLazyGetRouteQuery, useListLocationsQuery, useLazyListLocationsQuery, useGetPolicyQuery, useLazyGetPolicyQuery, useSignInMutation, useRequestMagicLinkMutation, useListBudgetsQuery, useLazyListBudgetsQuery, useBlockCardMutation, useSearchDestinationsQuery, useLazySearchDestinationsQuery, useRequestStatementMutation, useSignOutMutation, useSetPasswordMutation, useListCompanyUsersQuery, useLazyListCompanyUsersQuery, useRefreshTokensMutation, useListCompanyClaimsQuery, useLazyListCompanyClaimsQuery, useUnblockCardMutation, useGetChargeTokenQuery, useLazyGetChargeTokenQuery, useListTransactionsQuery, useLazyListTransactionsQuery, useGetCompanyQuery, useLazyGetCompanyQuery, useGetClaimTotalsQuery, useLazyGetClaimTotalsQuery, useListAuditLogQuery, useLazyListAuditLogQuery, useListZonesByCodeQuery, useLazyListZonesByCodeQuery, useListNearbyLocationsQuery, useLazyListNearbyLocationsQuery, useRedeemMagicLinkMutation, useLinkCompanyMutation, useReportChargeTokenMutation, useRequestChargeTokenMutation, useProvisionWalletMutation, useActivateChargeTokenMutation, useCheckDuplicateClaimQuery, useLazyCheckDuplicateClaimQuery, useGetClaimQuery, useLazyGetClaimQuery, useCorrectClaimMutation, useListZonesAtPositionQuery, useLazyListZonesAtPositionQuery, useMarkChargeTokenPromptShownMutation, useGetDefaultPolicyQuery, useLazyGetDefaultPolicyQuery, useSetDefaultPolicyMutation, useGetLocationQuery, useLazyGetLocationQuery, useGetReceiptQuery, useLazyGetReceiptQuery, useUploadReceiptMutation, useRotateInviteCodeMutation, useGetUserPolicyQuery, useLazyGetUserPolicyQuery, useSetUserPolicyMutation, useGetTransactionQuery, useLazyGetTransactionQuery, useRejectClaimMutation, useApproveClaimMutation, useDeactivateUserMutation, } = injectedRtkApi;
+export const { useGetMeQuery, useLazyGetMeQuery, useUpdateMeMutation, useDeleteAccountMutation, useGetCardQuery, useLazyGetCardQuery, useUpdateCardMutation, useCheckReadinessQuery, useLazyCheckReadinessQuery, useListClaimsQuery, useLazyListClaimsQuery, useCreateClaimMutation, useCheckHealthQuery, useLazyCheckHealthQuery, useListSessionsQuery, useLazyListSessionsQuery, useStartSessionMutation, useGetRouteQuery, useLazyGetRouteQuery, useListLocationsQuery, useLazyListLocationsQuery, useGetPolicyQuery, useLazyGetPolicyQuery, useSignInMutation, useRequestMagicLinkMutation, useListBudgetsQuery, useLazyListBudgetsQuery, useBlockCardMutation, useSearchDestinationsQuery, useLazySearchDestinationsQuery, useRequestStatementMutation, useSignOutMutation, useSetPasswordMutation, useListCompanyUsersQuery, useLazyListCompanyUsersQuery, useRefreshTokensMutation, useListCompanyClaimsQuery, useLazyListCompanyClaimsQuery, useUnblockCardMutation, useGetChargeTokenQuery, useLazyGetChargeTokenQuery, useListTransactionsQuery, useLazyListTransactionsQuery, useGetCompanyQuery, useLazyGetCompanyQuery, useGetClaimTotalsQuery, useLazyGetClaimTotalsQuery, useListLicensePlatesQuery, useLazyListLicensePlatesQuery, useSaveLicensePlateMutation, useListAuditLogQuery, useLazyListAuditLogQuery, useListZonesByCodeQuery, useLazyListZonesByCodeQuery, useListNearbyLocationsQuery, useLazyListNearbyLocationsQuery, useRedeemMagicLinkMutation, useLinkCompanyMutation, useReportChargeTokenMutation, useRequestChargeTokenMutation, useProvisionWalletMutation, useActivateChargeTokenMutation, useCheckDuplicateClaimQuery, useLazyCheckDuplicateClaimQuery, useGetClaimQuery, useLazyGetClaimQuery, useCorrectClaimMutation, useListZonesAtPositionQuery, useLazyListZonesAtPositionQuery, useMarkChargeTokenPromptShownMutation, useGetSessionQuery, useLazyGetSessionQuery, useGetDefaultPolicyQuery, useLazyGetDefaultPolicyQuery, useSetDefaultPolicyMutation, useGetLocationQuery, useLazyGetLocationQuery, useGetReceiptQuery, useLazyGetReceiptQuery, useUploadReceiptMutation, useDeleteLicensePlateMutation, useStopSessionMutation, useRotateInviteCodeMutation, useGetUserPolicyQuery, useLazyGetUserPolicyQuery, useSetUserPolicyMutation, useGetTransactionQuery, useLazyGetTransactionQuery, useRejectClaimMutation, useSetSessionEndTimeMutation, useApproveClaimMutation, useDeactivateUserMutation, } = injectedRtkApi;

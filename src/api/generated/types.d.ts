@@ -33,6 +33,18 @@ export type CreateClaimApiArg = {
 };
 export type CheckHealthApiResponse = unknown;
 export type CheckHealthApiArg = void;
+export type ListSessionsApiResponse =
+  /** status 200 Successful response */ SessionListResponse;
+export type ListSessionsApiArg = {
+  limit?: number;
+  open?: boolean;
+  cursor?: string | null;
+};
+export type StartSessionApiResponse =
+  /** status 201 Successful response */ SessionResponse;
+export type StartSessionApiArg = {
+  startSessionRequest: StartSessionRequest;
+};
 export type GetRouteApiResponse =
   /** status 200 Successful response */ RouteResponse;
 export type GetRouteApiArg = {
@@ -130,6 +142,14 @@ export type GetCompanyApiArg = void;
 export type GetClaimTotalsApiResponse =
   /** status 200 Successful response */ ClaimTotalsResponse;
 export type GetClaimTotalsApiArg = void;
+export type ListLicensePlatesApiResponse =
+  /** status 200 Successful response */ LicensePlateListResponse;
+export type ListLicensePlatesApiArg = void;
+export type SaveLicensePlateApiResponse =
+  /** status 201 Successful response */ LicensePlateResponse;
+export type SaveLicensePlateApiArg = {
+  licensePlateRequest: LicensePlateRequest;
+};
 export type ListAuditLogApiResponse =
   /** status 200 Successful response */ AuditLogResponse;
 export type ListAuditLogApiArg = {
@@ -212,6 +232,11 @@ export type ListZonesAtPositionApiArg = {
 export type MarkChargeTokenPromptShownApiResponse =
   /** status 200 Successful response */ ChargeTokenResponse;
 export type MarkChargeTokenPromptShownApiArg = void;
+export type GetSessionApiResponse =
+  /** status 200 Successful response */ SessionResponse;
+export type GetSessionApiArg = {
+  sessionId: string;
+};
 export type GetDefaultPolicyApiResponse =
   /** status 200 Successful response */ PolicySettings;
 export type GetDefaultPolicyApiArg = void;
@@ -242,6 +267,15 @@ export type UploadReceiptApiArg = {
   claimId: string;
   receiptUploadRequest: ReceiptUploadRequest;
 };
+export type DeleteLicensePlateApiResponse = unknown;
+export type DeleteLicensePlateApiArg = {
+  plateId: string;
+};
+export type StopSessionApiResponse =
+  /** status 200 Successful response */ SessionResponse;
+export type StopSessionApiArg = {
+  sessionId: string;
+};
 export type RotateInviteCodeApiResponse =
   /** status 200 Successful response */ CompanyResponse;
 export type RotateInviteCodeApiArg = void;
@@ -266,6 +300,12 @@ export type RejectClaimApiResponse =
 export type RejectClaimApiArg = {
   claimId: string;
   rejectClaimRequest: RejectClaimRequest;
+};
+export type SetSessionEndTimeApiResponse =
+  /** status 200 Successful response */ SessionResponse;
+export type SetSessionEndTimeApiArg = {
+  sessionId: string;
+  sessionEndTimeRequest: SessionEndTimeRequest;
 };
 export type ApproveClaimApiResponse =
   /** status 200 Successful response */ ClaimResponse;
@@ -305,13 +345,17 @@ export type ErrorCode =
   | "claim_date_too_old"
   | "claim_not_reviewable"
   | "company_not_linked"
+  | "connector_occupied"
+  | "connector_offline"
   | "idempotency_key_reused"
   | "incorrect_password"
   | "incorrect_token_number"
   | "internal_error"
   | "invalid_credentials"
+  | "invalid_end_time"
   | "invalid_input"
   | "invalid_invite_code"
+  | "invalid_license_plate"
   | "invalid_magic_link"
   | "invalid_receipt"
   | "malformed_request"
@@ -321,6 +365,7 @@ export type ErrorCode =
   | "receipt_resolution_too_high"
   | "receipt_too_large"
   | "region_not_allowed"
+  | "remote_start_unsupported"
   | "request_too_large"
   | "route_not_found"
   | "route_too_long"
@@ -329,6 +374,8 @@ export type ErrorCode =
   | "self_deactivation"
   | "service_not_allowed"
   | "service_unavailable"
+  | "session_already_open"
+  | "session_not_active"
   | "statement_period_in_future"
   | "unauthenticated"
   | "wallet_provisioning_refused";
@@ -392,6 +439,83 @@ export type CreateClaimRequest = {
   category: ClaimCategory;
   note?: string;
   idempotencyKey: string;
+};
+export type SessionType = "charge" | "park";
+export type SessionOrigin = "app" | "token";
+export type SessionState =
+  "starting" | "active" | "stopping" | "ended" | "failed";
+export type FailureReason =
+  | "timeout"
+  | "refused"
+  | "connector_occupied"
+  | "connector_offline"
+  | "not_supported"
+  | "cancelled"
+  | "invalidated";
+export type SessionLocation = {
+  id: string;
+  name: string;
+  address: string | null;
+  city: string | null;
+  lat: number;
+  lon: number;
+  zoneCode: string | null;
+  boundary: number[][][][] | null;
+};
+export type ConnectorType =
+  "type2" | "ccs" | "chademo" | "type1" | "domestic" | "other";
+export type SessionConnector = {
+  id: string;
+  type: ConnectorType;
+  kw: number | null;
+  evseNumber: string | null;
+};
+export type SessionResponse = {
+  id: string;
+  userId: string;
+  type: SessionType;
+  origin: SessionOrigin;
+  /** Increases with every update. */
+  revision: number;
+  state: SessionState;
+  stateChangedAt: string;
+  failedCommand: ("start" | "stop") | null;
+  failureReason: FailureReason | null;
+  startedAt: string;
+  stopRequestedAt: string | null;
+  /** When the server stops this parking session. */
+  endsAt: string | null;
+  /** Null while open, also after a failed stop. */
+  endedAt: string | null;
+  locationId: string | null;
+  location: SessionLocation | null;
+  connectorId: string | null;
+  connector: SessionConnector | null;
+  licensePlate: string | null;
+  licensePlateCountryCode: string | null;
+  kwh: number | null;
+  powerKw: number | null;
+  batteryPercent: number | null;
+  currency: string;
+  tariffCentsPerKwh: number | null;
+  tariffCentsPerHour: number | null;
+  /** In `currency`; an estimate until `isSettled`. */
+  costCents: number | null;
+  isSettled: boolean;
+  transactionId: string | null;
+};
+export type SessionListResponse = {
+  items: SessionResponse[];
+  nextCursor: string | null;
+};
+export type StartSessionRequest = {
+  type: SessionType;
+  locationId: string;
+  idempotencyKey: string;
+  connectorId?: string | null;
+  licensePlate?: string | null;
+  licensePlateCountryCode?: string;
+  endsAt?: string | null;
 };
 export type LocationType = "fuel" | "charge" | "park_zone" | "garage" | "wash";
 export type Network = "discount" | "extended" | "standalone" | "none";
@@ -661,6 +785,18 @@ export type ClaimTotalsResponse = {
   approvedCents: number;
   periodStart: string;
 };
+export type LicensePlateResponse = {
+  id: string;
+  licensePlate: string;
+  countryCode: string;
+};
+export type LicensePlateListResponse = {
+  items: LicensePlateResponse[];
+};
+export type LicensePlateRequest = {
+  licensePlate: string;
+  countryCode?: string;
+};
 export type AuditLogEntryResponse = {
   adminId: string;
   action: string;
@@ -814,8 +950,6 @@ export type FuelPrice = {
   fuel: FuelType;
   centsPerLitre: number;
 };
-export type ConnectorType =
-  "type2" | "ccs" | "chademo" | "type1" | "domestic" | "other";
 export type ConnectorStatus = "available" | "occupied" | "offline";
 export type FeeType = "start" | "time" | "idle" | "energy" | "minimum";
 export type Fee = {
@@ -879,4 +1013,7 @@ export type ReceiptUploadRequest = {
 export type RejectClaimRequest = {
   /** Shown to the driver. */
   reason: string;
+};
+export type SessionEndTimeRequest = {
+  endsAt: string | null;
 };
