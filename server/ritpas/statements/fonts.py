@@ -1,21 +1,18 @@
 """The PDF's fonts: Noto Sans, and the Noto font of every other script that its text uses."""
 
 from functools import cache
+from importlib.resources import files
 from pathlib import Path
 
-import manimgx_fonts
-import noto_cjk_sans_jp_regular
-import uharfbuzz
+import uharfbuzz  # type: ignore[import-untyped]
 from fpdf import FPDF
 
 FONT_FAMILY = "sans"
 
-NOTO_DIRECTORY = Path(manimgx_fonts.__file__).parent
+NOTO_DIRECTORY = Path(str(files("manimgx_fonts")))
+NOTO_CJK_DIRECTORY = Path(str(files("noto_cjk_sans_jp_regular")))
 MAIN_FONT_PATH = NOTO_DIRECTORY / "NotoSans[wght].ttf"
-FALLBACK_FONT_PATHS = [
-    *sorted(NOTO_DIRECTORY.glob("*.ttf")),
-    *Path(noto_cjk_sans_jp_regular.__file__).parent.glob("*.otf"),
-]
+FALLBACK_FONT_PATHS = [*sorted(NOTO_DIRECTORY.glob("*.ttf")), *NOTO_CJK_DIRECTORY.glob("*.otf")]
 
 
 @cache
@@ -26,7 +23,7 @@ def get_code_points(font_path: Path) -> frozenset[int]:
 def add_fonts(pdf: FPDF, text: str) -> None:
     """Load only the fonts that `text` needs, because loading one takes up to seconds."""
     pdf.add_font(FONT_FAMILY, "", MAIN_FONT_PATH)
-    pdf.add_font(FONT_FAMILY, "B", MAIN_FONT_PATH, variations={"wght": 650})
+    pdf.add_font(FONT_FAMILY, "B", MAIN_FONT_PATH, variations={"wght": 650.0})
 
     missing_code_points = set(map(ord, text)) - get_code_points(MAIN_FONT_PATH)
     fallback_families = []

@@ -11,7 +11,6 @@ from ritpas.core.crypto import generate_token, hash_token
 from ritpas.core.database import atomic, db, release_connection
 from ritpas.core.outbox import outbox_task
 from ritpas.core.tasks import periodic_task
-from ritpas.statements.archive import write_archive
 from ritpas.statements.content import load_content
 from ritpas.statements.models import Statement
 from ritpas.statements.periods import parse_period
@@ -21,6 +20,9 @@ STATEMENT_LIFETIME = timedelta(days=7)
 
 
 def store_archive(statement: Statement) -> None:
+    # Importing the PDF library takes a second, and only the worker needs it.
+    from ritpas.statements.archive import write_archive
+
     content = load_content(statement.user, parse_period(statement.period))
     release_connection()
     with get_clients().file_storage.create_file(statement.archive_path) as output_file:

@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import useFormatters from '../../hooks/useFormatters';
+import ListRow from '../common/ListRow';
+import StatusBadge from '../common/StatusBadge';
+import ReceiptThumbnail from './ReceiptThumbnail';
+
+/** A claim or a draft in the list. `problem` replaces the date and the note. */
+export default function ExpenseRow({
+  fields,
+  thumbnailUri,
+  badge,
+  problem,
+  onPress,
+}) {
+  const { t } = useTranslation('claims');
+  const { formatDay, formatEuroCents } = useFormatters();
+  const { amountCents, date, category, note } = fields;
+  const title = t(category ? `categories.${category}` : 'form.title');
+  const subtitle =
+    problem ?? [formatDay(date), note].filter(Boolean).join(' · ');
+  const amount = amountCents ? formatEuroCents(amountCents) : null;
+
+  return (
+    <ListRow
+      aria-label={[title, amount, badge.label, subtitle]
+        .filter(Boolean)
+        .join(', ')}
+      leading={<ReceiptThumbnail uri={thumbnailUri} />}
+      title={title}
+      subtitle={subtitle}
+      subtitleColor={problem ? 'error' : undefined}
+      subtitleLineCount={2}
+      value={amount}
+      badge={<StatusBadge {...badge} />}
+      onPress={onPress}
+      style={styles.row}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 10 },
+});
