@@ -11,6 +11,7 @@ import useIsOnline from '../../hooks/useIsOnline';
 import { removeDraft } from '../../services/claimDrafts';
 import Button from '../common/Button';
 import ConfirmDialog from '../common/ConfirmDialog';
+import FormDateField from '../common/FormDateField';
 import FormTextField from '../common/FormTextField';
 import IconButton from '../common/IconButton';
 import Notice from '../common/Notice';
@@ -19,7 +20,6 @@ import ScrollScreen from '../layout/ScrollScreen';
 import TopBar from '../layout/TopBar';
 import AmountField from './AmountField';
 import CategoryField from './CategoryField';
-import ClaimDateField from './ClaimDateField';
 import ReceiptField from './ReceiptField';
 
 export default function ClaimForm({ draft }) {
@@ -84,7 +84,7 @@ export default function ClaimForm({ draft }) {
       )}
       <ReceiptField {...fieldProps} />
       <AmountField {...fieldProps} availableCents={availableCents} />
-      <ClaimDateField {...fieldProps} />
+      <FormDateField {...fieldProps} name="date" label={t('form.date')} />
       <CategoryField {...fieldProps} />
       <FormTextField
         multiline

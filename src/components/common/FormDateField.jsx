@@ -5,13 +5,14 @@ import { Keyboard } from 'react-native';
 import useFormatters from '../../hooks/useFormatters';
 import usePlatform from '../../hooks/usePlatform';
 import { addDays, getAmsterdamDate } from '../../utils/dates';
-import PickerField from '../common/PickerField';
+import PickerField from './PickerField';
 
-export default function ClaimDateField({ control, disabled }) {
-  const { t, i18n } = useTranslation('claims');
+/** A `YYYY-MM-DD` field of a react-hook-form, which opens the platform's date picker. */
+export default function FormDateField({ control, name, label, disabled }) {
+  const { t, i18n } = useTranslation();
   const { DatePicker } = usePlatform();
   const { formatDate, formatDay } = useFormatters();
-  const { field, fieldState } = useController({ control, name: 'date' });
+  const { field, fieldState } = useController({ control, name });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const today = getAmsterdamDate();
   const hasRelativeName = [
@@ -33,7 +34,7 @@ export default function ClaimDateField({ control, disabled }) {
   return (
     <>
       <PickerField
-        label={t('form.date')}
+        label={label}
         value={
           hasRelativeName
             ? `${formatDay(field.value)}, ${formatDate(field.value)}`
