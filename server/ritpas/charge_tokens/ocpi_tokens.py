@@ -2,16 +2,21 @@
 
 from datetime import datetime
 from enum import StrEnum
+from typing import Annotated, NamedTuple
 from uuid import uuid4
 
-from pydantic import BaseModel
-from sqlalchemy import select
+from pydantic import BaseModel, Field, PlainSerializer
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from ritpas.accounts.models import User
 from ritpas.charge_tokens.models import ChargeAccount, ChargeToken
 from ritpas.core.config import get_settings
 from ritpas.core.database import atomic, db
+from ritpas.operators.ocpi_types import OcpiModel, OcpiTimestamp, format_ocpi_timestamp
+
+MAX_TOKEN_PAGE_SIZE = 500
+MAX_TOKEN_OFFSET = 1_000_000_000
 
 
 class OcpiTokenType(StrEnum):
@@ -30,7 +35,19 @@ class OcpiToken(BaseModel):
     valid: bool
     # NEVER makes the operator ask before each session, so budgets and blocks apply at once.
     whitelist: str = "NEVER"
-    last_updated: datetime
+    last_updated: Annotated[datetime, PlainSerializer(format_ocpi_timestamp)]
+
+
+class TokenListQuery(OcpiModel):
+    date_from: OcpiTimestamp | None = None
+    date_to: OcpiTimestamp | None = None
+    offset: int = Field(0, ge=0, le=MAX_TOKEN_OFFSET)
+    limit: int = Field(MAX_TOKEN_PAGE_SIZE, ge=1)
+
+
+class TokenMatch(NamedTuple):
+    user: User
+    token: OcpiToken
 
 
 @atomic()
@@ -55,16 +72,19 @@ def build_contract_fields(account: ChargeAccount) -> dict[str, str]:
     }
 
 
-def get_app_user_token(user: User) -> OcpiToken:
-    account = get_or_create_account(user)
+def build_app_user_token(account: ChargeAccount) -> OcpiToken:
     return OcpiToken(
         **build_contract_fields(account),
         uid=account.app_token_uid,
         type=OcpiTokenType.APP_USER,
         visual_number=None,
-        valid=user.is_active,
-        last_updated=user.deactivated_at or account.created_at,
+        valid=account.user.is_active,
+        last_updated=account.user.deactivated_at or account.created_at,
     )
+
+
+def get_app_user_token(user: User) -> OcpiToken:
+    return build_app_user_token(get_or_create_account(user))
 
 
 def build_rfid_token(token: ChargeToken) -> OcpiToken:
@@ -79,17 +99,35 @@ def build_rfid_token(token: ChargeToken) -> OcpiToken:
     )
 
 
-def find_token_by_uid(uid: str) -> ChargeToken | None:
-    return db.session.scalar(select(ChargeToken).where(ChargeToken.uid == uid.upper()))
+def find_ocpi_token(uid: str, token_type: str) -> TokenMatch | None:
+    if token_type == OcpiTokenType.RFID:
+        token = db.session.scalar(select(ChargeToken).filter_by(uid=uid.upper()))
+        return TokenMatch(token.account.user, build_rfid_token(token)) if token else None
+    if token_type == OcpiTokenType.APP_USER:
+        account = db.session.scalar(select(ChargeAccount).filter_by(app_token_uid=uid.upper()))
+        return TokenMatch(account.user, build_app_user_token(account)) if account else None
+    return None
 
 
 def find_user_by_token(uid: str, token_type: str) -> User | None:
     """Blocked tokens match too, because a CDR can arrive long after its session."""
-    if token_type == OcpiTokenType.RFID:
-        token = find_token_by_uid(uid)
-        return token.account.user if token else None
-    if token_type == OcpiTokenType.APP_USER:
-        return db.session.scalar(
-            select(User).join(ChargeAccount).where(ChargeAccount.app_token_uid == uid.upper())
-        )
-    return None
+    match = find_ocpi_token(uid, token_type)
+    return match.user if match else None
+
+
+def list_rfid_tokens(query: TokenListQuery) -> tuple[list[OcpiToken], int]:
+    """Return one page of the shipped tokens, and the number of tokens on all pages."""
+    conditions: list[ColumnElement[bool]] = [ChargeToken.published_at.is_not(None)]
+    if query.date_from is not None:
+        conditions.append(ChargeToken.published_at >= query.date_from)
+    if query.date_to is not None:
+        conditions.append(ChargeToken.published_at < query.date_to)
+    total_count = db.session.execute(select(func.count()).where(*conditions)).scalar_one()
+    tokens = db.session.scalars(
+        select(ChargeToken)
+        .where(*conditions)
+        .order_by(ChargeToken.shipped_at, ChargeToken.id)
+        .offset(query.offset)
+        .limit(min(query.limit, MAX_TOKEN_PAGE_SIZE))
+    )
+    return [build_rfid_token(token) for token in tokens], total_count
