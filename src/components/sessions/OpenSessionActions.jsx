@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import useIsOnline from '../../hooks/useIsOnline';
+import useStopSession from '../../hooks/useStopSession';
+import Button from '../common/Button';
+import Notice from '../common/Notice';
+import OfflineNotice from '../common/OfflineNotice';
+import EndTimeSheet from './EndTimeSheet';
+
+function StopNotice({ type, status, hasRequestFailed }) {
+  const { t } = useTranslation('sessions');
+  const isOnline = useIsOnline();
+
+  if (status === 'stopFailed') {
+    return <Notice tone="error" message={t(`${type}.failures.stop`)} />;
+  }
+  if (!isOnline) {
+    return (
+      <OfflineNotice
+        message={t(status === 'active' ? 'offline.running' : 'offline.pending')}
+      />
+    );
+  }
+  if (hasRequestFailed && status !== 'stopping') {
+    return <Notice tone="error" message={t('stopRequestFailed')} />;
+  }
+  return null;
+}
+
+/** The footer of an open session: cancel its start, stop it, or change when parking ends. */
+export default function OpenSessionActions({ session, status }) {
+  const { t } = useTranslation('sessions');
+  const isOnline = useIsOnline();
+  const { stopSession, isStopping, error } = useStopSession(session.id);
+  const [isEndTimeSheetVisible, setIsEndTimeSheetVisible] = useState(false);
+  const canChangeEndTime = session.type === 'park' && status === 'active';
+
+  const stopButtonProps = {
+    starting: { variant: 'tonal', label: t('common:actions.cancel') },
+    stopFailed: {
+      variant: 'danger',
+      icon: 'refresh',
+      label: t('common:actions.retry'),
+    },
+  }[status] ?? {
+    variant: 'danger',
+    icon: 'stop',
+    label: t(`${session.type}.stop`),
+  };
+
+  return (
+    <>
+      <StopNotice
+        type={session.type}
+        status={status}
+        hasRequestFailed={Boolean(error)}
+      />
+      <View style={styles.buttons}>
+        {canChangeEndTime && (
+          <Button
+            variant="tonal"
+            label={t(session.endsAt ? 'endTime.extend' : 'endTime.title')}
+            disabled={!isOnline}
+            onPress={() => setIsEndTimeSheetVisible(true)}
+            style={styles.secondaryButton}
+          />
+        )}
+        <Button
+          {...stopButtonProps}
+          disabled={!isOnline}
+          isLoading={isStopping || status === 'stopping'}
+          onPress={stopSession}
+          style={styles.primaryButton}
+        />
+      </View>
+      {canChangeEndTime && isEndTimeSheetVisible && (
+        <EndTimeSheet
+          session={session}
+          onDismiss={() => setIsEndTimeSheetVisible(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
+  secondaryButton: { flexGrow: 1 },
+  primaryButton: { flexGrow: 3 },
+});

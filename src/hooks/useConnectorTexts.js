@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import useFormatters from './useFormatters';
+
+/** Formatters for the facts of a connector. Those of optional facts return null for null. */
+export default function useConnectorTexts() {
+  const { t } = useTranslation('sessions');
+  const { formatDuration, formatEuroCents, formatNumber } = useFormatters();
+
+  const formatFee = (fee, currency) =>
+    [
+      t(`fees.${fee.type}`, {
+        amount: formatEuroCents(fee.amountCents, { currency }),
+      }),
+      fee.afterMinutes &&
+        t('fees.after', { threshold: formatDuration(fee.afterMinutes * 60) }),
+      fee.afterKwh &&
+        t('fees.after', { threshold: `${formatNumber(fee.afterKwh, 1)} kWh` }),
+      fee.startTime && t('fees.from', { time: fee.startTime }),
+      fee.endTime && t('fees.until', { time: fee.endTime }),
+      fee.weekdays &&
+        `(${fee.weekdays.map(weekday => t(`map:weekdays.${weekday}`)).join(', ')})`,
+    ]
+      .filter(Boolean)
+      .join(' ');
+
+  return {
+    formatFee,
+    formatType: type => t(`map:connectorTypes.${type}`),
+    formatPower: kw =>
+      kw === null ? null : `${formatNumber(kw, kw < 20 ? 1 : 0)} kW`,
+    formatEvseNumber: evseNumber =>
+      evseNumber && t('connectors.number', { evseNumber }),
+    formatEnergyPrice: ({ tariffCentsPerKwh, currency }) =>
+      tariffCentsPerKwh === null
+        ? t('priceUnknown')
+        : t('map:price.kwh', {
+            amount: formatEuroCents(tariffCentsPerKwh, { currency }),
+          }),
+  };
+}

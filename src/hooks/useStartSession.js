@@ -1,0 +1,57 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { nanoid } from '@reduxjs/toolkit';
+import { useRef } from 'react';
+import { shallowEqual, useDispatch } from 'react-redux';
+import { isRefusal } from '../api/errors';
+import { useStartSessionMutation } from '../api/generated/api';
+import { cacheSession } from '../api/sessionsApi';
+import usePlatform from './usePlatform';
+
+/** Leaves only the tabs under the session, so that closing it or its receipt returns to them. */
+const showSessionOverTabs = sessionId => state =>
+  CommonActions.reset({
+    ...state,
+    index: 1,
+    routes: [state.routes[0], { name: 'ActiveSession', params: { sessionId } }],
+  });
+
+/** `startSession(request)` takes the body of POST /sessions without its key, and opens the session. */
+export default function useStartSession() {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const { haptics } = usePlatform();
+  const [sendRequest, { error, isLoading, originalArgs }] =
+    useStartSessionMutation();
+  // Kept until the server has answered it, so that a retry cannot create a second session.
+  const unansweredAttemptRef = useRef(null);
+
+  async function startSession(request) {
+    if (!shallowEqual(unansweredAttemptRef.current?.request, request)) {
+      unansweredAttemptRef.current = { request, idempotencyKey: nanoid() };
+    }
+    const { idempotencyKey } = unansweredAttemptRef.current;
+    haptics.triggerFeedback('selection');
+    const result = await sendRequest({
+      startSessionRequest: { ...request, idempotencyKey },
+    });
+
+    if (result.data || isRefusal(result.error)) {
+      unansweredAttemptRef.current = null;
+    }
+    if (result.error) {
+      haptics.triggerFeedback('error');
+      return;
+    }
+    dispatch(cacheSession(result.data));
+    if (navigation.isFocused()) {
+      navigation.dispatch(showSessionOverTabs(result.data.id));
+    }
+  }
+
+  return {
+    startSession,
+    isStarting: isLoading,
+    error,
+    lastRequest: originalArgs?.startSessionRequest,
+  };
+}

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
+import OfflineNotice from '../../components/common/OfflineNotice';
+import TextField from '../../components/common/TextField';
+import ScrollScreen from '../../components/layout/ScrollScreen';
+import TopBar from '../../components/layout/TopBar';
+import NearbyZones from '../../components/sessions/NearbyZones';
+import ZonesByCode from '../../components/sessions/ZonesByCode';
+
+const SEARCH_DELAY_MS = 400;
+
+export default function FindParkingZoneScreen() {
+  const { t } = useTranslation('sessions');
+  const [typedCode, setTypedCode] = useState('');
+  const [code] = useDebounce(typedCode.trim(), SEARCH_DELAY_MS);
+
+  return (
+    <ScrollScreen topBar={<TopBar title={t('zones.title')} />}>
+      <TextField
+        isLarge
+        label={t('zones.code')}
+        helperText={t('zones.codeHint')}
+        value={typedCode}
+        inputMode="numeric"
+        autoComplete="off"
+        maxLength={12}
+        onChangeText={setTypedCode}
+      />
+      <OfflineNotice message={t('offline.start')} />
+      {code ? <ZonesByCode code={code} /> : <NearbyZones />}
+    </ScrollScreen>
+  );
+}
