@@ -3,7 +3,14 @@ import { baseApi } from '../api/baseApi';
 import { isRefusal } from '../api/errors';
 import { selectAuthStatus } from './slices/authSlice';
 
-const UNCACHED_ENDPOINTS = [];
+const UNCACHED_ENDPOINTS = [
+  'getDraftFileUri',
+  'getReceiptFileUri',
+  'checkDuplicateClaim',
+  'getRoute',
+  'listLocations',
+  'listNearbyLocations',
+  'searchDestinations', 'getWalletStatus'];
 const MAX_CACHED_PAGE_COUNT = 4;
 
 const matchCachedQuery = hasStatus => (action, state) =>
@@ -56,7 +63,6 @@ async function storeResponse({ meta: { arg: request } }, { getState, extra }) {
     await extra.offlineCache.writeEntry({
       endpointName: request.endpointName,
       cacheKey: request.queryCacheKey,
-      arg: request.originalArgs,
       data: limitPages(data),
     });
   }

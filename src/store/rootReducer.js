@@ -5,8 +5,11 @@ import claimDrafts from './slices/claimDraftsSlice';
 import connection from './slices/connectionSlice';
 import draftOwner from './slices/draftOwnerSlice';
 import mapPreferences from './slices/mapPreferencesSlice';
-import parkingReminder from './slices/parkingReminderSlice';
+import sessionAlerts from './slices/sessionAlertsSlice';
+import position from './slices/positionSlice';
 import toast from './slices/toastSlice';
+import trip from './slices/tripSlice';
+import visitedAreas from './slices/visitedAreasSlice';
 
 /** Payload: `{sliceName, storedState}`. Fields that were not stored keep their initial value. */
 export const sliceRestored = createAction('store/sliceRestored');
@@ -21,8 +24,11 @@ const reduceSlices = combineReducers({
   connection,
   draftOwner,
   mapPreferences,
-  parkingReminder,
+  sessionAlerts,
+  position,
   toast,
+  trip,
+  visitedAreas,
 });
 
 export function rootReducer(state, action) {

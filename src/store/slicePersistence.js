@@ -3,7 +3,11 @@ import { createTaskQueue } from '../utils/taskQueue';
 import { sliceRestored, slicesReset } from './rootReducer';
 
 export const DRAFT_SLICES = ['claimDrafts', 'draftOwner'];
-export const PREFERENCE_SLICES = ['mapPreferences', 'parkingReminder'];
+export const PREFERENCE_SLICES = [
+  'mapPreferences',
+  'sessionAlerts',
+  'visitedAreas',
+];
 
 const getStorageKey = sliceName => `state:${sliceName}`;
 

@@ -1,10 +1,12 @@
-import { useImperativeHandle } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { Pressable, View } from 'react-native';
 
 /** Views that keep react-native-maps' props. The map's ref is `mapCamera`. */
 export function createFakeMap(mapCamera) {
-  function MapView({ ref, ...mapProps }) {
+  function MapView({ ref, onMapReady, ...mapProps }) {
     useImperativeHandle(ref, () => mapCamera);
+    const reportReady = useEffectEvent(onMapReady);
+    useEffect(() => reportReady(), []);
     return <View {...mapProps} testID="map-view" />;
   }
 

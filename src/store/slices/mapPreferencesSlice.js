@@ -1,3 +1,73 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { DEFAULT_FILTERS } from '../../config/map';
+import { getPointKey } from '../../utils/mapGeometry';
 
-export default createSlice({ name: 'mapPreferences', initialState: {}, reducers: {} }).reducer;
+const MAX_RECENT_DESTINATION_COUNT = 6;
+
+const mapPreferencesSlice = createSlice({
+  name: 'mapPreferences',
+  // Types are stored as hidden, so that a newly allowed service appears on the map.
+  initialState: {
+    hiddenTypes: [],
+    filters: DEFAULT_FILTERS,
+    nearbySort: 'distance',
+    recentDestinations: [],
+    isPositionPromptDismissed: false,
+  },
+  reducers: {
+    locationTypeToggled(state, { payload: type }) {
+      state.hiddenTypes = state.hiddenTypes.includes(type)
+        ? state.hiddenTypes.filter(hiddenType => hiddenType !== type)
+        : [...state.hiddenTypes, type];
+    },
+    filtersChanged(state, { payload: changes }) {
+      Object.assign(state.filters, changes);
+    },
+    nearbySortChanged(state, { payload: sort }) {
+      state.nearbySort = sort;
+    },
+    destinationChosen(state, { payload: destination }) {
+      const otherDestinations = state.recentDestinations.filter(
+        recent => getPointKey(recent) !== getPointKey(destination),
+      );
+      state.recentDestinations = [destination, ...otherDestinations].slice(
+        0,
+        MAX_RECENT_DESTINATION_COUNT,
+      );
+    },
+    recentDestinationsCleared(state) {
+      state.recentDestinations = [];
+    },
+    positionPromptDismissed(state) {
+      state.isPositionPromptDismissed = true;
+    },
+    positionPromptRequested(state) {
+      state.isPositionPromptDismissed = false;
+    },
+  },
+  selectors: {
+    selectHiddenTypes: state => state.hiddenTypes,
+    selectMapFilters: state => state.filters,
+    selectNearbySort: state => state.nearbySort,
+    selectRecentDestinations: state => state.recentDestinations,
+    selectIsPositionPromptDismissed: state => state.isPositionPromptDismissed,
+  },
+});
+
+export const {
+  locationTypeToggled,
+  filtersChanged,
+  nearbySortChanged,
+  destinationChosen,
+  recentDestinationsCleared,
+  positionPromptDismissed,
+  positionPromptRequested,
+} = mapPreferencesSlice.actions;
+export const {
+  selectHiddenTypes,
+  selectMapFilters,
+  selectNearbySort,
+  selectRecentDestinations,
+  selectIsPositionPromptDismissed,
+} = mapPreferencesSlice.selectors;
+export default mapPreferencesSlice.reducer;

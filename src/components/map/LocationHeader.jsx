@@ -1,0 +1,102 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import useFormatters from '../../hooks/useFormatters';
+import useLocationTexts from '../../hooks/useLocationTexts';
+import useNow from '../../hooks/useNow';
+import { getTypeAppearance } from '../../utils/locationAppearance';
+import { joinTexts } from '../../utils/locationTexts';
+import { getLocationDistanceMeters } from '../../utils/mapGeometry';
+import { describeOpeningState } from '../../utils/openingHours';
+import AppText from '../common/AppText';
+import IconTile from '../common/IconTile';
+import StatusBadge from '../common/StatusBadge';
+
+const OPENING_STATE_INTERVAL_MS = 60000;
+
+/** `location` is a Location, or a LocationSummary while the rest loads. */
+export default function LocationHeader({ location, position }) {
+  const { t } = useTranslation('map');
+  const { formatDistance } = useFormatters();
+  const { formatAmount, getTitle } = useLocationTexts();
+  const now = useNow(OPENING_STATE_INTERVAL_MS);
+  const {
+    type,
+    name,
+    address,
+    city,
+    network,
+    operatorName,
+    openingState,
+    price,
+    washType,
+  } = location;
+  const title = getTitle(location);
+  const addressText = joinTexts([title === name ? address : name, city], ', ');
+  const distanceMeters =
+    position && getLocationDistanceMeters(position, location);
+  const hasHourlyTariff = type === 'park_zone' || type === 'garage';
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.titleRow}>
+        <IconTile {...getTypeAppearance(type)} />
+        <View style={styles.texts}>
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          <AppText variant="caption" color="onSurfaceVariant">
+            {addressText || t(`types.${type}`)}
+          </AppText>
+        </View>
+        {hasHourlyTariff && price && (
+          <View accessible>
+            <AppText variant="heading" align="right">
+              {formatAmount(price)}
+            </AppText>
+            <AppText variant="caption" color="onSurfaceVariant" align="right">
+              {t('detail.perHour')}
+            </AppText>
+          </View>
+        )}
+      </View>
+      <View style={styles.badges}>
+        {openingState && (
+          <StatusBadge {...describeOpeningState(location, now, t)} />
+        )}
+        {hasHourlyTariff && !price && (
+          <StatusBadge label={t('detail.tariffUnknown')} />
+        )}
+        {washType && (
+          <StatusBadge tone="wash" label={t(`washTypes.${washType}`)} />
+        )}
+        {network !== 'none' && (
+          <StatusBadge tone="primary" label={t(`networks.${network}`)} />
+        )}
+        {operatorName && <StatusBadge tone="primary" label={operatorName} />}
+        {position && (
+          <StatusBadge
+            label={
+              distanceMeters === 0
+                ? t('detail.here')
+                : t('detail.distance', {
+                    distance: formatDistance(distanceMeters),
+                  })
+            }
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 10 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 12,
+  },
+  texts: { flexGrow: 1, flexBasis: 130 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});

@@ -1,0 +1,64 @@
+import { useTranslation } from 'react-i18next';
+import useLocationTexts from '../../hooks/useLocationTexts';
+import {
+  getAvailabilityTone,
+  getTypeAppearance,
+} from '../../utils/locationAppearance';
+import { joinTexts } from '../../utils/locationTexts';
+import ListRow from '../common/ListRow';
+import StatusBadge from '../common/StatusBadge';
+
+/** `distanceText` starts the subtitle. A route stop may be marked `isCheapest`. */
+export default function LocationRow({
+  location,
+  distanceText,
+  onPress,
+  style,
+}) {
+  const { t } = useTranslation('map');
+  const {
+    describeLocation,
+    formatAvailability,
+    formatPower,
+    formatPrice,
+    getTitle,
+  } = useLocationTexts();
+  const { type, network, isCheapest } = location;
+  const availability = formatAvailability(location);
+  const cheapestText = isCheapest && t('route.cheapest');
+  const summary =
+    formatPower(location) ??
+    (network === 'none' ? t(`types.${type}`) : t(`networks.${network}`));
+
+  const renderBadge = () => {
+    if (availability) {
+      return (
+        <StatusBadge
+          label={availability}
+          tone={getAvailabilityTone(location)}
+        />
+      );
+    }
+    return cheapestText && <StatusBadge label={cheapestText} tone="success" />;
+  };
+
+  return (
+    <ListRow
+      {...getTypeAppearance(type)}
+      aria-label={joinTexts(
+        [describeLocation(location), cheapestText, distanceText],
+        ', ',
+      )}
+      title={getTitle(location)}
+      subtitle={joinTexts([
+        distanceText,
+        summary,
+        availability && cheapestText,
+      ])}
+      value={formatPrice(location)}
+      badge={renderBadge()}
+      onPress={onPress}
+      style={style}
+    />
+  );
+}

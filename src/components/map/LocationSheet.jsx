@@ -1,0 +1,88 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { isRefusal } from '../../api/errors';
+import { SIZE } from '../../config/theme';
+import useErrorMessage from '../../hooks/useErrorMessage';
+import StaleNotice from '../common/StaleNotice';
+import ScreenFooter from '../layout/ScreenFooter';
+import ChargingPanel from '../sessions/ChargingPanel';
+import ParkingPanel from '../sessions/ParkingPanel';
+import CardPaymentPanel from './CardPaymentPanel';
+import LocationHeader from './LocationHeader';
+import NavigateButton from './NavigateButton';
+import SheetMessage from './SheetMessage';
+import SheetSkeleton from './SheetSkeleton';
+
+const PANELS = {
+  charge: ChargingPanel,
+  park_zone: ParkingPanel,
+  fuel: CardPaymentPanel,
+  garage: CardPaymentPanel,
+  wash: CardPaymentPanel,
+};
+
+/**
+ * The content of the Location Detail sheet. Until `query` has data, `location` is the summary from
+ * the map, if there is one. That is enough to navigate, also offline.
+ */
+export default function LocationSheet({ query, location, position }) {
+  const { t } = useTranslation('map');
+  const getErrorMessage = useErrorMessage();
+  const navigateButton = location && <NavigateButton destination={location} />;
+  const header = location && (
+    <View style={styles.header}>
+      <LocationHeader location={location} position={position} />
+      <StaleNotice query={query} />
+    </View>
+  );
+
+  if (location && query.currentData) {
+    const Panel = PANELS[location.type];
+    return (
+      <Panel
+        location={location}
+        header={header}
+        navigateButton={navigateButton}
+      />
+    );
+  }
+
+  function renderStatus() {
+    if (isRefusal(query.error)) {
+      return (
+        <SheetMessage
+          icon="map-marker-off"
+          title={t('detail.unavailableTitle')}
+          message={t('detail.unavailableMessage')}
+        />
+      );
+    }
+    if (query.isError) {
+      return (
+        <SheetMessage
+          icon="alert-circle-outline"
+          tone="error"
+          title={t('detail.failed')}
+          message={getErrorMessage(query.error)}
+          onRetry={query.refetch}
+        />
+      );
+    }
+    return <SheetSkeleton />;
+  }
+
+  return (
+    <>
+      <ScrollView alwaysBounceVertical={false}>
+        <View style={styles.paddedHeader}>{header}</View>
+        {renderStatus()}
+      </ScrollView>
+      <ScreenFooter>{navigateButton}</ScreenFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 12 },
+  paddedHeader: { paddingHorizontal: SIZE.screenPadding },
+});

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import useThemedStyles from '../../hooks/useThemedStyles';
+import StaticMarker from './StaticMarker';
+
+const HALO_SIZE = 42;
+
+/** The driver's position, or the start of a route. */
+export default function PositionMarker({ point, label }) {
+  const styles = useThemedStyles(createStyles);
+
+  return (
+    <StaticMarker
+      lat={point.lat}
+      lon={point.lon}
+      width={HALO_SIZE}
+      height={HALO_SIZE}
+      zIndex={1}
+      accessibilityLabel={label}
+    >
+      <View style={[StyleSheet.absoluteFill, styles.halo]} />
+      <View style={styles.dot} />
+    </StaticMarker>
+  );
+}
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    halo: {
+      borderRadius: HALO_SIZE / 2,
+      backgroundColor: colors.route,
+      opacity: 0.2,
+    },
+    dot: {
+      width: 20,
+      height: 20,
+      borderWidth: 3,
+      borderRadius: 10,
+      borderColor: colors.onSolid,
+      backgroundColor: colors.route,
+    },
+  });

@@ -1,0 +1,56 @@
+export const joinTexts = (texts, separator = ' · ') =>
+  texts.filter(Boolean).join(separator);
+
+/** Returns the functions that put a LocationSummary into words. `t` has the namespace `map`. */
+export function createLocationTexts(t, { formatEuroCents, formatNumber }) {
+  const getTitle = ({ type, zoneCode, name }) =>
+    type === 'park_zone' && zoneCode ? t('zoneTitle', { zoneCode }) : name;
+
+  const formatAmount = ({ cents, currency, unit }) =>
+    formatEuroCents(cents, {
+      currency,
+      fractionDigits: unit === 'litre' ? 3 : 2,
+    });
+
+  const formatPrice = ({ price }) =>
+    price && t(`price.${price.unit}`, { amount: formatAmount(price) });
+
+  const formatPower = ({ maxKw }) =>
+    maxKw ? t('power', { kw: formatNumber(maxKw) }) : null;
+
+  const formatAvailability = ({ type, availableCount, evseCount }) =>
+    type === 'charge' ? t('availability', { availableCount, evseCount }) : null;
+
+  function getMarkerLabel({ type, price, availableCount, evseCount }) {
+    if (type === 'charge') {
+      return `${availableCount}/${evseCount}`;
+    }
+    if (!price) {
+      return '';
+    }
+    return type === 'fuel'
+      ? formatNumber(price.cents / 100, 3, 3)
+      : formatAmount(price);
+  }
+
+  const describeLocation = location =>
+    joinTexts(
+      [
+        getTitle(location),
+        t(`types.${location.type}`),
+        formatPrice(location),
+        formatAvailability(location),
+      ],
+      ', ',
+    );
+
+  return {
+    getTitle,
+    formatAmount,
+    formatPrice,
+    formatPower,
+    formatAvailability,
+    getMarkerLabel,
+    describeLocation,
+  };
+}

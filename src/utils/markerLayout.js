@@ -1,0 +1,97 @@
+import { LOCATION_TYPES } from '../config/map';
+import {
+  getBboxWidthMeters,
+  getLongitudeScale,
+  getPointKey,
+  isNearLine,
+} from './mapGeometry';
+
+// The space that a marker takes on the screen, in points.
+const LOCATION_SIZE = { width: 68, height: 30 };
+const CLUSTER_SIZE = { width: 42, height: 42 };
+
+const getSize = marker => (marker.locations ? LOCATION_SIZE : CLUSTER_SIZE);
+
+// The order decides which of two overlapping markers keeps its label, so it must survive a pan.
+const compareLocations = (first, second) =>
+  LOCATION_TYPES.indexOf(first.type) - LOCATION_TYPES.indexOf(second.type) ||
+  (first.id < second.id ? -1 : 1);
+
+function areOverlapping(first, second, degreesPerPoint) {
+  const distanceX = Math.abs(first.lon - second.lon) / degreesPerPoint;
+  const distanceY =
+    Math.abs(first.lat - second.lat) /
+    getLongitudeScale(first.lat) /
+    degreesPerPoint;
+  return (
+    distanceX < (getSize(first).width + getSize(second).width) / 2 &&
+    distanceY < (getSize(first).height + getSize(second).height) / 2
+  );
+}
+
+function groupByCoordinate(locations) {
+  const markersByPoint = new Map();
+  for (const location of locations) {
+    const { id, lat, lon } = location;
+    const marker = markersByPoint.get(getPointKey(location)) ?? {
+      id,
+      lat,
+      lon,
+      locations: [],
+    };
+    if (!marker.locations.some(other => other.id === id)) {
+      marker.locations.push(location);
+    }
+    markersByPoint.set(getPointKey(location), marker);
+  }
+  return [...markersByPoint.values()];
+}
+
+function isOnRoute(marker, { coordinates, corridorMeters, stops }) {
+  if (marker.locations?.some(location => stops.includes(location))) {
+    return true;
+  }
+  // Most locations of a cluster that is wider than the corridor lie outside it.
+  const fitsCorridor =
+    !marker.bbox || getBboxWidthMeters(marker.bbox) <= 2 * corridorMeters;
+  return fitsCorridor && isNearLine(marker, coordinates, corridorMeters);
+}
+
+/**
+ * Returns the markers to draw: clusters, and `{id, lat, lon, locations}` for each coordinate.
+ * Overlapping clusters merge. `variant` is 'dimmed' away from `route`, 'compact' where a label
+ * would cover another marker, and otherwise 'full'.
+ */
+export function layOutMarkers({ locations, clusters, route, degreesPerPoint }) {
+  const stops = route?.stops ?? [];
+  const locationMarkers = groupByCoordinate([
+    ...stops.filter(stop => stop.isCheapest),
+    ...[...stops].sort(compareLocations),
+    ...[...locations].sort(compareLocations),
+  ]);
+  const hasStop = marker => stops.includes(marker.locations[0]);
+  const prioritizedMarkers = [
+    ...locationMarkers.filter(hasStop),
+    ...[...clusters].sort(
+      (first, second) => second.locationCount - first.locationCount,
+    ),
+    ...locationMarkers.filter(marker => !hasStop(marker)),
+  ];
+
+  const placedMarkers = [];
+  for (const marker of prioritizedMarkers) {
+    const obstacle = placedMarkers.find(
+      placed =>
+        placed.variant === 'full' &&
+        areOverlapping(placed, marker, degreesPerPoint),
+    );
+    if (route && !isOnRoute(marker, route)) {
+      placedMarkers.push({ ...marker, variant: 'dimmed' });
+    } else if (obstacle?.locationCount && marker.locationCount) {
+      obstacle.locationCount += marker.locationCount;
+    } else {
+      placedMarkers.push({ ...marker, variant: obstacle ? 'compact' : 'full' });
+    }
+  }
+  return placedMarkers;
+}
