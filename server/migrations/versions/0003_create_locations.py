@@ -68,6 +68,7 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("vat_percent", sa.Numeric(precision=4, scale=2), nullable=False),
         sa.Column("inbound_token_hash", sa.Text(), nullable=True),
+        sa.Column("pending_token_hash", sa.Text(), nullable=True),
         sa.Column("encrypted_outbound_token", sa.Text(), nullable=True),
         sa.Column("is_token_base64_encoded", sa.Boolean(), nullable=False),
         sa.Column("endpoints", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
@@ -75,6 +76,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_operators")),
         sa.UniqueConstraint("inbound_token_hash", name=op.f("uq_operators_inbound_token_hash")),
         sa.UniqueConstraint("name", name=op.f("uq_operators_name")),
+        sa.UniqueConstraint("pending_token_hash", name=op.f("uq_operators_pending_token_hash")),
     )
     op.create_table(
         "locations",

@@ -13,6 +13,7 @@ from functools import cached_property
 from itertools import product
 
 from ritpas.locations.enums import ConnectorType, FuelType, LocationType, Network, PowerClass
+from ritpas.policies.models import Policy
 
 FAST_CHARGER_KW = PowerClass.KW_50
 FILTERABLE_CONNECTOR_TYPES = (ConnectorType.TYPE2, ConnectorType.CCS, ConnectorType.CHADEMO)
@@ -61,9 +62,17 @@ class LocationFilter:
         }
         return sum(bit_by_type[location_type] for location_type in self.types)
 
+    @cached_property
+    def any_status_charge_bit(self) -> int:
+        return CHARGE_BITS[False, self.connector_type, self.min_kw]
+
     @property
     def includes_slow_chargers(self) -> bool:
         return LocationType.CHARGE in self.types and self.min_kw < FAST_CHARGER_KW
+
+
+def list_allowed_types(policy: Policy, types: Collection[LocationType]) -> tuple[LocationType, ...]:
+    return tuple(item for item in LocationType if item in types and item.service in policy.services)
 
 
 def compute_connector_mask(connector_type: ConnectorType, kw: float | None) -> int:

@@ -53,6 +53,11 @@ def convert_to_grid_radius(radius_meters: float, lat: float) -> float:
     return radius_meters * GRID_SIZE / parallel_meters
 
 
+def get_meters_per_degree(lat: float) -> tuple[float, float]:
+    """Return the length of a degree of longitude and of latitude at `lat`."""
+    return METERS_PER_DEGREE * math.cos(math.radians(lat)), METERS_PER_DEGREE
+
+
 def compute_distance_meters(
     start_lat: ArrayLike, start_lon: ArrayLike, end_lat: ArrayLike, end_lon: ArrayLike
 ) -> FloatArray:

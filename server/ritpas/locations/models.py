@@ -35,7 +35,7 @@ class ConnectorSummary(TypedDict):
 class Versioned:
     """The columns by which `storage.upsert_rows` orders writes to one row."""
 
-    # The source's modification time of this object, without changes to its children.
+    # The source's modification time. A push to a child leaves its parents' value as it is.
     last_updated: Mapped[datetime]
     # When the push arrived, or when the pull or import started.
     received_at: Mapped[datetime]

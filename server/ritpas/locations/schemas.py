@@ -15,7 +15,7 @@ from ritpas.locations.enums import (
     PowerClass,
     WashType,
 )
-from ritpas.locations.filters import LocationFilter
+from ritpas.locations.filters import LocationFilter, list_allowed_types
 from ritpas.locations.geometry import BoundingBox, Latitude, Longitude
 from ritpas.locations.models import MultiPolygonCoordinates
 from ritpas.policies.models import Policy
@@ -60,12 +60,7 @@ class FilterQuery(QueryModel):
 
     def build_filter(self, policy: Policy) -> LocationFilter:
         return LocationFilter(
-            types=tuple(
-                location_type
-                for location_type in LocationType
-                if location_type.service in policy.services
-                and (location_type in self.types or not self.types)
-            ),
+            types=list_allowed_types(policy, self.types or list(LocationType)),
             country_codes=policy.country_codes,
             is_discount_only=self.fuel_network == "discount",
             fuel_type=self.fuel_type,

@@ -20,6 +20,8 @@ class Operator(Base):
     vat_percent: Mapped[Decimal] = mapped_column(Numeric(4, 2))
     # Hash of the token that the peer sends.
     inbound_token_hash: Mapped[str | None] = mapped_column(unique=True)
+    # Hash of the token offered in a handshake that the peer has not answered. Both are valid.
+    pending_token_hash: Mapped[str | None] = mapped_column(unique=True)
     encrypted_outbound_token: Mapped[str | None]
     is_token_base64_encoded: Mapped[bool] = mapped_column(default=True)
     # The peer's URLs by module, then by interface role.

@@ -33,9 +33,9 @@ def build_ocpi_response(
     return response
 
 
-def list_candidate_tokens(authorization_header: str) -> list[str]:
+def list_candidate_tokens() -> list[str]:
     """Peers send the token unencoded, in Base64, or in Base64 with a trailing newline."""
-    scheme, _, value = authorization_header.partition(" ")
+    scheme, _, value = request.headers.get("Authorization", "").partition(" ")
     if scheme.lower() != "token":
         return []
     try:
@@ -45,8 +45,7 @@ def list_candidate_tokens(authorization_header: str) -> list[str]:
 
 
 def authenticate_operator() -> None:
-    tokens = list_candidate_tokens(request.headers.get("Authorization", ""))
-    operator = find_operator_by_token(tokens)
+    operator = find_operator_by_token(list_candidate_tokens())
     if operator is None or not (
         operator.registered_at or request.blueprint in HANDSHAKE_BLUEPRINTS
     ):
@@ -80,3 +79,11 @@ def check_identifiers(body: dict[str, Any], **url_values: str) -> None:
         if name in body and str(body[name]).upper() != url_value.upper():
             message = f"{name} in the body differs from {url_value!r} in the URL"
             raise OcpiError(OcpiStatus.INVALID_PARAMETERS, message)
+
+
+def read_patch_object() -> dict[str, Any]:
+    """Drop nulls, because some peers send one for every field that the PATCH does not change."""
+    changes = {name: value for name, value in read_json_object().items() if value is not None}
+    if "last_updated" not in changes:
+        raise OcpiError(OcpiStatus.INVALID_PARAMETERS, "last_updated: Field required")
+    return changes

@@ -1,0 +1,136 @@
+"""The locations within a distance of a route."""
+
+from collections.abc import Sequence
+from typing import NamedTuple
+
+import numpy as np
+import shapely
+from sqlalchemy import Float, Text, bindparam, func, select
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from ritpas.core.database import db
+from ritpas.locations.filters import LocationFilter
+from ritpas.locations.geometry import (
+    FloatArray,
+    compute_distance_meters,
+    convert_to_grid_radius,
+    project_to_grid,
+)
+from ritpas.locations.models import Location
+from ritpas.locations.queries import GRID_POINT, build_filter_clause, build_filter_parameters
+from ritpas.locations.summaries import DEFAULT_FUEL_TYPE
+
+SIMPLIFICATION_TOLERANCE_METERS = 10
+# Each section is one index scan of its bounding box.
+SECTION_LENGTH_PER_RADIUS = 2
+
+BOXES = (
+    func.unnest(
+        *(bindparam(name, type_=ARRAY(Float)) for name in ("min_x", "min_y", "max_x", "max_y"))
+    )
+    .table_valued("min_x", "min_y", "max_x", "max_y")
+    .render_derived()
+)
+SELECT_CANDIDATES = (
+    select(
+        Location.serial_number,
+        Location.lat,
+        Location.lon,
+        Location.cents_per_litre_by_fuel[bindparam("fuel_type", type_=Text)].as_float(),
+    )
+    .join_from(
+        BOXES,
+        Location,
+        GRID_POINT.bool_op("<@")(
+            func.box(
+                func.point(BOXES.c.min_x, BOXES.c.min_y), func.point(BOXES.c.max_x, BOXES.c.max_y)
+            )
+        ),
+    )
+    .where(build_filter_clause(Location))
+    .distinct()
+)
+SELECT_CANDIDATES_WITHOUT_SLOW_CHARGERS = SELECT_CANDIDATES.where(~Location.is_slow_charger)
+
+
+class CorridorLocation(NamedTuple):
+    serial_number: int
+    meters_along_route: float
+    meters_from_route: float
+    cents_per_litre: float | None
+
+
+class RouteLine:
+    """A simplified route, on the grid of the location index."""
+
+    def __init__(self, positions: Sequence[tuple[float, float]]) -> None:
+        lats, lons = np.array(positions).T
+        self._max_abs_lat = float(np.abs(lats).max())
+        tolerance = convert_to_grid_radius(SIMPLIFICATION_TOLERANCE_METERS, np.abs(lats).min())
+        # The z coordinate carries each vertex's index through the simplification.
+        line = shapely.linestrings(np.c_[project_to_grid(lats, lons), np.arange(len(lats))])
+        simplified_line = shapely.simplify(line, tolerance, preserve_topology=False)
+        vertices = shapely.get_coordinates(simplified_line, include_z=True)
+        indexes = vertices[:, 2].astype(int)
+
+        self.lats, self.lons = lats[indexes], lons[indexes]
+        self._points = vertices[:, :2]
+        self._line = shapely.LineString(self._points)
+        grid_lengths = np.linalg.norm(np.diff(self._points, axis=0), axis=1)
+        lengths = compute_distance_meters(
+            self.lats[:-1], self.lons[:-1], self.lats[1:], self.lons[1:]
+        )
+        # The distance from the origin to each vertex, in grid units and in metres.
+        self._grid_offsets = np.r_[0, np.cumsum(grid_lengths)]
+        self._meter_offsets = np.r_[0, np.cumsum(lengths)]
+        self.length_meters = float(self._meter_offsets[-1])
+
+    def build_covering_boxes(self, radius_meters: float) -> FloatArray:
+        """Return rows of [min_x, min_y, max_x, max_y] whose union contains the corridor."""
+        radius = convert_to_grid_radius(radius_meters, self._max_abs_lat)
+        cuts = np.arange(0, self._grid_offsets[-1] + 1, radius * SECTION_LENGTH_PER_RADIUS)
+        offsets = np.sort(np.r_[cuts, self._grid_offsets])
+        points = np.transpose(
+            [np.interp(offsets, self._grid_offsets, axis) for axis in self._points.T]
+        )
+        # Reduce the bounds of the line segments to one box per section.
+        first_segments = np.minimum(np.searchsorted(offsets, cuts), len(points) - 2)
+        lower_bounds = np.minimum.reduceat(np.minimum(points[:-1], points[1:]), first_segments)
+        upper_bounds = np.maximum.reduceat(np.maximum(points[:-1], points[1:]), first_segments)
+        return np.hstack([lower_bounds - radius, upper_bounds + radius])
+
+    def locate_positions(
+        self, lats: Sequence[float], lons: Sequence[float]
+    ) -> tuple[FloatArray, FloatArray]:
+        """Return the metres along the route, and the metres from it, of each position."""
+        offsets = shapely.line_locate_point(self._line, shapely.points(project_to_grid(lats, lons)))
+        meters_along, route_lats, route_lons = (
+            np.asarray(np.interp(offsets, self._grid_offsets, values))
+            for values in (self._meter_offsets, self.lats, self.lons)
+        )
+        return meters_along, compute_distance_meters(lats, lons, route_lats, route_lons)
+
+
+def list_corridor_locations(
+    route_line: RouteLine, radius_meters: float, location_filter: LocationFilter
+) -> list[CorridorLocation]:
+    box_columns = route_line.build_covering_boxes(radius_meters).T.tolist()
+    parameters = {
+        **build_filter_parameters(location_filter),
+        **dict(zip(BOXES.c.keys(), box_columns, strict=True)),
+        "fuel_type": location_filter.fuel_type or DEFAULT_FUEL_TYPE,
+    }
+    statement = (
+        SELECT_CANDIDATES
+        if location_filter.includes_slow_chargers
+        else SELECT_CANDIDATES_WITHOUT_SLOW_CHARGERS
+    )
+    rows = db.session.execute(statement, parameters).all()
+    if not rows:
+        return []
+    serial_numbers, lats, lons, prices = zip(*rows, strict=True)
+    meters_along, meters_from = route_line.locate_positions(lats, lons)
+    candidates = map(
+        CorridorLocation, serial_numbers, meters_along.tolist(), meters_from.tolist(), prices
+    )
+    return [candidate for candidate in candidates if candidate.meters_from_route <= radius_meters]

@@ -1,0 +1,151 @@
+"""Streams a GeoJSON FeatureCollection into the locations table, in one transaction."""
+
+import codecs
+from collections.abc import Callable
+from dataclasses import dataclass, field
+from typing import Any, BinaryIO, NamedTuple
+from uuid import UUID
+
+import ijson
+from pydantic import ValidationError
+from sqlalchemy import all_, bindparam, update
+
+from ritpas.core.clock import get_current_time
+from ritpas.core.database import atomic, db
+from ritpas.locations.enums import LocationType
+from ritpas.locations.import_mapping import InvalidFeatureError, build_feature_values
+from ritpas.locations.import_schemas import Feature, FeatureIdentity, flatten_feature
+from ritpas.locations.models import Location
+from ritpas.locations.storage import ColumnValues, derive_id, upsert_rows
+from ritpas.operators.ocpi_types import describe_validation_error
+
+BATCH_SIZE = 1000
+# Sources list a location twice with another spelling of these. The first feature is kept.
+DESCRIPTIVE_FIELDS = {"name", "address", "postal_code", "city"}
+
+
+class InvalidFileError(Exception):
+    """The import was rolled back."""
+
+
+class Rejection(NamedTuple):
+    feature_number: int
+    feature_id: str | None
+    reason: str
+
+
+@dataclass
+class ImportResult:
+    feature_count: int = 0
+    imported_count: int = 0
+    duplicate_count: int = 0
+    rejected_count: int = 0
+    removed_count: int = 0
+    types: set[LocationType] = field(default_factory=set)
+
+
+class LocationImporter:
+    """Imports one file. A location is identified by `source`, its type and its feature ID."""
+
+    def __init__(
+        self,
+        source: str,
+        report_rejection: Callable[[Rejection], None],
+        report_progress: Callable[[ImportResult], None],
+    ) -> None:
+        self._source = source.strip().lower()
+        self._report_rejection = report_rejection
+        self._report_progress = report_progress
+        self._started_at = get_current_time()
+        self._result = ImportResult()
+        self._pending_rows: list[ColumnValues] = []
+        self._content_hash_by_id: dict[UUID, int] = {}
+        self._rejected_feature_ids: set[str | None] = set()
+
+    @atomic()
+    def import_file(self, file: BinaryIO, *, prunes: bool) -> ImportResult:
+        try:
+            utf8_file = codecs.EncodedFile(file, "utf-8", file_encoding="utf-8-sig")
+            for document in ijson.items(utf8_file, "features.item"):
+                self._read_feature(document)
+                if len(self._pending_rows) == BATCH_SIZE:
+                    self._write_pending_rows()
+                    self._report_progress(self._result)
+        except (ijson.JSONError, UnicodeDecodeError) as error:
+            position = f"after feature {self._result.feature_count}"
+            reason = str(error).partition("\n")[0]
+            raise InvalidFileError(f"the file is not UTF-8 JSON {position}: {reason}") from error
+        if self._result.feature_count == 0:
+            raise InvalidFileError("the file is not a GeoJSON FeatureCollection with features")
+        if self._result.imported_count == 0:
+            raise InvalidFileError("every feature was rejected")
+        self._write_pending_rows()
+        if prunes:
+            self._hide_absent_locations()
+        return self._result
+
+    def _read_feature(self, document: Any) -> None:
+        self._result.feature_count += 1
+        values = flatten_feature(document)
+        feature_id = None
+        try:
+            feature_id = FeatureIdentity.model_validate(values).id
+            self._add_feature(Feature.model_validate(values))
+        except ValidationError as error:
+            self._reject_feature(feature_id, describe_validation_error(error))
+        except InvalidFeatureError as error:
+            self._reject_feature(feature_id, str(error))
+
+    def _add_feature(self, feature: Feature) -> None:
+        values = build_feature_values(feature)
+        location_id = self._derive_location_id(feature.type, feature.id)
+        content_hash = hash(feature.model_dump_json(exclude=DESCRIPTIVE_FIELDS))
+        if location_id in self._content_hash_by_id:
+            if self._content_hash_by_id[location_id] != content_hash:
+                raise InvalidFeatureError("id: an earlier feature has this ID and other values")
+            self._result.duplicate_count += 1
+            return
+        self._content_hash_by_id[location_id] = content_hash
+        self._pending_rows.append(values | {"id": location_id})
+        self._result.imported_count += 1
+        self._result.types.add(feature.type)
+
+    def _reject_feature(self, feature_id: str | None, reason: str) -> None:
+        self._result.rejected_count += 1
+        self._rejected_feature_ids.add(feature_id)
+        self._report_rejection(Rejection(self._result.feature_count, feature_id, reason))
+
+    def _write_pending_rows(self) -> None:
+        shared_values = {
+            "import_source": self._source,
+            "last_updated": self._started_at,
+            "received_at": self._started_at,
+        }
+        upsert_rows(Location, [row | shared_values for row in self._pending_rows])
+        self._pending_rows.clear()
+
+    def _hide_absent_locations(self) -> None:
+        """A rejected feature is still in the source, so its location keeps its previous values."""
+        if None in self._rejected_feature_ids:
+            raise InvalidFileError("pruning needs a valid id on every feature")
+        rejected_ids = [
+            self._derive_location_id(location_type, feature_id)
+            for feature_id in filter(None, self._rejected_feature_ids)
+            for location_type in self._result.types
+        ]
+        statement = (
+            update(Location)
+            .where(
+                Location.import_source == self._source,
+                Location.type.in_(self._result.types),
+                Location.received_at < self._started_at,
+                Location.filter_mask != 0,
+                Location.id != all_(bindparam("rejected_ids", rejected_ids)),
+            )
+            .values(filter_mask=0)
+            .returning(Location.id)
+        )
+        self._result.removed_count = len(db.session.scalars(statement).all())
+
+    def _derive_location_id(self, location_type: LocationType, feature_id: str) -> UUID:
+        return derive_id("import", self._source, location_type, feature_id)

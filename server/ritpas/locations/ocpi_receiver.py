@@ -1,0 +1,163 @@
+"""The use cases of the OCPI Locations and Tariffs receiver interfaces."""
+
+from dataclasses import dataclass
+from http import HTTPStatus
+from typing import Any, TypeVar
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import selectinload
+
+from ritpas.core.clock import get_current_time
+from ritpas.core.database import atomic, db
+from ritpas.locations.models import Connector, Evse, Location, Tariff
+from ritpas.locations.ocpi_ids import derive_connector_id, derive_evse_id, derive_location_id
+from ritpas.locations.ocpi_schemas import (
+    CHILD_FIELDS,
+    OcpiConnector,
+    OcpiEvse,
+    OcpiLocation,
+    OcpiTariff,
+)
+from ritpas.locations.ocpi_writer import Child, OcpiWriter
+from ritpas.locations.storage import refresh_connector_summaries
+from ritpas.operators.errors import OcpiError, OcpiStatus
+from ritpas.operators.models import Operator
+from ritpas.operators.ocpi_types import format_ocpi_timestamp
+
+Document = dict[str, Any]
+RemovableT = TypeVar("RemovableT", Evse, Connector, Tariff)
+
+LOCK_LOCATION = (
+    select(Location.id).where(Location.id == bindparam("id")).with_for_update(key_share=True)
+)
+
+
+@dataclass(frozen=True)
+class ObjectPath:
+    """The URL segments that address a location, one of its EVSEs, or a connector of that EVSE."""
+
+    country_code: str
+    party_id: str
+    ocpi_location_id: str
+    evse_uid: str = ""
+    ocpi_connector_id: str = ""
+
+    @property
+    def location_id(self) -> UUID:
+        return derive_location_id(self.country_code, self.party_id, self.ocpi_location_id)
+
+    @property
+    def evse_id(self) -> UUID:
+        return derive_evse_id(self.location_id, self.evse_uid)
+
+    @property
+    def connector_id(self) -> UUID:
+        return derive_connector_id(self.evse_id, self.ocpi_connector_id)
+
+    def get_identifiers(self) -> dict[str, str]:
+        """Return the fields of the addressed object that the URL determines."""
+        if self.ocpi_connector_id:
+            return {"id": self.ocpi_connector_id}
+        if self.evse_uid:
+            return {"uid": self.evse_uid}
+        return {
+            "country_code": self.country_code,
+            "party_id": self.party_id,
+            "id": self.ocpi_location_id,
+        }
+
+
+def build_not_found_error(model: type[Location | Evse | Connector | Tariff]) -> OcpiError:
+    status_code = OcpiStatus.CLIENT_ERROR if model is Tariff else OcpiStatus.UNKNOWN_LOCATION
+    return OcpiError(status_code, f"unknown {model.__name__}", HTTPStatus.NOT_FOUND)
+
+
+def get_current_row(model: type[RemovableT], row_id: UUID) -> RemovableT:
+    row = db.session.get(model, row_id)
+    if row is None or row.is_removed:
+        raise build_not_found_error(model)
+    return row
+
+
+def get_addressed_row(path: ObjectPath) -> Location | Evse | Connector:
+    if path.ocpi_connector_id:
+        return get_current_row(Connector, path.connector_id)
+    if path.evse_uid:
+        return get_current_row(Evse, path.evse_id)
+    eager_children = selectinload(Location.evses).joinedload(Evse.connectors)
+    location = db.session.get(Location, path.location_id, options=[eager_children])
+    if location is None:
+        raise build_not_found_error(Location)
+    return location
+
+
+def build_document(row: Location | Evse | Connector) -> Document:
+    """Reassemble the OCPI object, and propagate the children's `last_updated` to it."""
+    document = (row.document or {}) | {"last_updated": format_ocpi_timestamp(row.last_updated)}
+    if isinstance(row, Connector):
+        return document
+    name, rows = ("connectors", row.connectors) if isinstance(row, Evse) else ("evses", row.evses)
+    children = [build_document(child) for child in rows if not child.is_removed]
+    last_updated = max(item["last_updated"] for item in [document, *children])
+    return document | {name: children, "last_updated": last_updated}
+
+
+def get_object(path: ObjectPath) -> Document:
+    return build_document(get_addressed_row(path))
+
+
+def lock_location(path: ObjectPath) -> None:
+    """Serialize the writes to one location, so that its summary reflects all of them."""
+    if db.session.scalar(LOCK_LOCATION, {"id": path.location_id}) is None:
+        raise build_not_found_error(Location)
+
+
+def write_object(writer: OcpiWriter, path: ObjectPath, document: Document) -> None:
+    if not path.evse_uid:
+        writer.write_locations([OcpiLocation.model_validate(document)])
+        return
+    party = (path.country_code, path.party_id)
+    if path.ocpi_connector_id:
+        connector = OcpiConnector.model_validate(document)
+        writer.write_connectors({path.connector_id: Child(path.evse_id, party, connector)})
+    else:
+        evse = OcpiEvse.model_validate(document)
+        writer.write_evses({path.evse_id: Child(path.location_id, party, evse)})
+    refresh_connector_summaries([path.location_id])
+
+
+@atomic()
+def put_object(operator: Operator, path: ObjectPath, document: Document) -> None:
+    if path.evse_uid:
+        lock_location(path)
+    if path.ocpi_connector_id:
+        get_current_row(Evse, path.evse_id)
+    write_object(OcpiWriter(operator.id, get_current_time()), path, document)
+
+
+@atomic()
+def patch_object(operator: Operator, path: ObjectPath, changes: Document) -> None:
+    lock_location(path)
+    document = (get_addressed_row(path).document or {}) | changes
+    keeps_children = CHILD_FIELDS.isdisjoint(changes)
+    write_object(OcpiWriter(operator.id, get_current_time(), keeps_children), path, document)
+
+
+def get_tariff(tariff_id: UUID) -> Document:
+    return get_current_row(Tariff, tariff_id).document
+
+
+def put_tariff(operator: Operator, document: Document) -> None:
+    now = get_current_time()
+    # The specification's example of this request omits `last_updated`.
+    tariff = OcpiTariff.model_validate({"last_updated": format_ocpi_timestamp(now)} | document)
+    OcpiWriter(operator.id, now).write_tariffs([tariff])
+
+
+@atomic()
+def delete_tariff(tariff_id: UUID) -> None:
+    """Keep the row, so that a pull that started before the deletion cannot restore it."""
+    tariff = get_current_row(Tariff, tariff_id)
+    tariff.is_removed = True
+    tariff.received_at = get_current_time()

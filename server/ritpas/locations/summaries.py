@@ -1,0 +1,106 @@
+"""What a marker, a list row or a detail shows of a location under a filter."""
+
+from collections.abc import Sequence
+from typing import Any
+
+from sqlalchemy import BigInteger, Row, any_, bindparam
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from ritpas.core.database import db
+from ritpas.locations.enums import FuelType, LocationType
+from ritpas.locations.filters import LocationFilter
+from ritpas.locations.models import ConnectorSummary, Location
+from ritpas.locations.pricing import TariffLookup
+from ritpas.locations.queries import (
+    SELECT_SUMMARY_ROWS,
+    build_filter_clause,
+    build_filter_parameters,
+)
+from ritpas.locations.schemas import LocationSummary, Price
+
+DEFAULT_FUEL_TYPE = FuelType.EURO95
+
+SummaryRow = Row[*tuple[Any, ...]] | Location
+
+SELECT_BY_SERIAL_NUMBER = SELECT_SUMMARY_ROWS.where(
+    Location.serial_number == any_(bindparam("serial_numbers", type_=ARRAY(BigInteger))),
+    build_filter_clause(Location),
+).order_by(Location.serial_number)
+
+
+def find_lowest_energy_price(
+    connectors: list[ConnectorSummary], time_zone: str, tariffs: TariffLookup
+) -> Price | None:
+    prices = []
+    for tariff_ids, kw, amperage in {
+        (tuple(item["tariff_ids"]), item["kw"], item["amperage"]) for item in connectors
+    }:
+        match = tariffs.find_tariff(tariff_ids, time_zone, kw, amperage)
+        if match and (cents := match.get_cents_per_kwh()) is not None:
+            prices.append(Price(cents=cents, currency=match.tariff.currency, unit="kwh"))
+    return min(prices, key=lambda price: price.cents, default=None)
+
+
+def find_imported_price(row: SummaryRow, fuel_type: FuelType | None) -> Price | None:
+    if cents := row.cents_per_litre_by_fuel.get(fuel_type or DEFAULT_FUEL_TYPE):
+        return Price(cents=cents, currency="EUR", unit="litre")
+    if row.tariff_cents_per_hour is not None:
+        return Price(cents=row.tariff_cents_per_hour, currency="EUR", unit="hour")
+    return None
+
+
+def summarize_location(
+    row: SummaryRow, location_filter: LocationFilter, tariffs: TariffLookup
+) -> LocationSummary:
+    evse_count = available_count = max_kw = None
+    if row.type == LocationType.CHARGE:
+        # The total includes occupied charge points also under `is_available_only`, as in "1 of 4".
+        compatible_connectors = [
+            connector
+            for connector in row.connector_summaries
+            if connector["filter_mask"] & location_filter.any_status_charge_bit
+        ]
+        matching_connectors = [
+            item for item in compatible_connectors if item["filter_mask"] & location_filter.mask
+        ]
+        availability = {item["evse_uid"]: item["is_available"] for item in compatible_connectors}
+        evse_count, available_count = len(availability), sum(availability.values())
+        max_kw = max((item["kw"] for item in matching_connectors if item["kw"]), default=None)
+        price = find_lowest_energy_price(matching_connectors, row.time_zone, tariffs)
+    else:
+        price = find_imported_price(row, location_filter.fuel_type)
+    return LocationSummary(
+        id=row.id,
+        type=row.type,
+        name=row.name,
+        lat=row.lat,
+        lon=row.lon,
+        country_code=row.country_code,
+        network=row.network,
+        address=row.address,
+        city=row.city,
+        zone_code=row.zone_code,
+        price=price,
+        evse_count=evse_count,
+        available_count=available_count,
+        max_kw=max_kw,
+    )
+
+
+def summarize_locations(
+    rows: Sequence[SummaryRow], location_filter: LocationFilter
+) -> list[LocationSummary]:
+    connectors = (connector for row in rows for connector in row.connector_summaries)
+    tariffs = TariffLookup({item for connector in connectors for item in connector["tariff_ids"]})
+    return [summarize_location(row, location_filter, tariffs) for row in rows]
+
+
+def load_summaries(
+    serial_numbers: list[int], location_filter: LocationFilter
+) -> list[LocationSummary]:
+    """Omit the locations that no longer match `location_filter`."""
+    if not serial_numbers:
+        return []
+    parameters = build_filter_parameters(location_filter) | {"serial_numbers": serial_numbers}
+    rows = db.session.execute(SELECT_BY_SERIAL_NUMBER, parameters).all()
+    return summarize_locations(rows, location_filter)

@@ -1,0 +1,81 @@
+"""Finds parking zones by the code on the sign, and by position."""
+
+from operator import attrgetter
+
+import numpy as np
+import shapely
+from shapely.geometry import shape
+from sqlalchemy import func
+
+from ritpas.core.database import db
+from ritpas.locations.enums import LocationType
+from ritpas.locations.filters import LocationFilter, list_allowed_types
+from ritpas.locations.geometry import Position, get_meters_per_degree
+from ritpas.locations.models import Location
+from ritpas.locations.queries import (
+    SELECT_SUMMARY_ROWS,
+    build_filter_clause,
+    build_filter_parameters,
+)
+from ritpas.locations.schemas import LocationSummary, NearbyLocation
+from ritpas.locations.summaries import SummaryRow, summarize_locations
+from ritpas.policies.models import Policy
+
+# The error of a phone's position between buildings, plus the width of a street.
+ZONE_TOLERANCE_METERS = 75
+MAX_ZONE_COUNT = 20
+
+SELECT_ZONES = SELECT_SUMMARY_ROWS.where(build_filter_clause(Location))
+
+
+def build_zone_filter(policy: Policy) -> LocationFilter:
+    return LocationFilter(
+        list_allowed_types(policy, [LocationType.PARK_ZONE]), policy.country_codes
+    )
+
+
+def list_zones_by_code(zone_code: str, policy: Policy) -> list[LocationSummary]:
+    """Different municipalities or countries can use the same code."""
+    zone_filter = build_zone_filter(policy)
+    statement = (
+        SELECT_ZONES.where(Location.zone_code == zone_code)
+        .order_by(Location.city, Location.name)
+        .limit(MAX_ZONE_COUNT)
+    )
+    rows = db.session.execute(statement, build_filter_parameters(zone_filter)).all()
+    return summarize_locations(rows, zone_filter)
+
+
+def compute_zone_distance_meters(zone: SummaryRow, position: Position) -> int:
+    """Return 0 inside the boundary. A zone without a boundary is measured to its point."""
+    geometry = (
+        shape({"type": "MultiPolygon", "coordinates": zone.boundary})
+        if zone.boundary
+        else shapely.Point(zone.lon, zone.lat)
+    )
+    origin = np.array([position.lon, position.lat])
+    scale = get_meters_per_degree(position.lat)
+    local_geometry = shapely.transform(geometry, lambda coordinates: (coordinates - origin) * scale)
+    return round(local_geometry.distance(shapely.Point(0, 0)))
+
+
+def list_zones_at_position(position: Position, policy: Policy) -> list[NearbyLocation]:
+    zone_filter = build_zone_filter(policy)
+    tolerance_degrees = ZONE_TOLERANCE_METERS / min(get_meters_per_degree(position.lat))
+    zone_circle = func.circle(func.point(Location.lon, Location.lat), Location.zone_radius_degrees)
+    position_circle = func.circle(func.point(position.lon, position.lat), tolerance_degrees)
+    statement = (
+        SELECT_ZONES.add_columns(Location.boundary)
+        .where(
+            Location.zone_radius_degrees.is_not(None), zone_circle.bool_op("&&")(position_circle)
+        )
+        # Of nested zones, the smallest is the most specific.
+        .order_by(Location.zone_radius_degrees)
+    )
+    rows = db.session.execute(statement, build_filter_parameters(zone_filter)).all()
+    zones = [
+        NearbyLocation(**vars(summary), distance_meters=distance)
+        for row, summary in zip(rows, summarize_locations(rows, zone_filter), strict=True)
+        if (distance := compute_zone_distance_meters(row, position)) <= ZONE_TOLERANCE_METERS
+    ]
+    return sorted(zones, key=attrgetter("distance_meters"))[:MAX_ZONE_COUNT]
