@@ -290,6 +290,11 @@ export type SetUserPolicyApiArg = {
   userId: string;
   policySettings: PolicySettings;
 };
+export type ListUserBudgetsApiResponse =
+  /** status 200 Successful response */ BudgetListResponse;
+export type ListUserBudgetsApiArg = {
+  userId: string;
+};
 export type GetTransactionApiResponse =
   /** status 200 Successful response */ TransactionResponse;
 export type GetTransactionApiArg = {
