@@ -12,6 +12,8 @@ from ritpas.admin.schemas import (
     CompanyUserQuery,
     CompanyUserResponse,
 )
+from ritpas.budgets.schemas import BudgetListResponse
+from ritpas.budgets.service import list_budgets
 from ritpas.core.realtime import CacheTag
 from ritpas.policies import service as policies_service
 from ritpas.policies.schemas import PolicyResponse, PolicySettings
@@ -36,6 +38,14 @@ def get_user_policy(user_id: UUID) -> PolicyResponse:
     """Get a user's policy, as that user sees it."""
     user = service.get_company_user(get_current_user(), user_id)
     return PolicyResponse.model_validate(policies_service.get_policy(user.id))
+
+
+@blueprint.get("/users/<uuid:user_id>/budgets")
+@blueprint.auth_required(admin_auth)
+@blueprint.output(BudgetListResponse)
+def list_user_budgets(user_id: UUID) -> BudgetListResponse:
+    """List a user's budgets of this month, as that user sees them."""
+    return list_budgets(service.get_company_user(get_current_user(), user_id).id)
 
 
 @blueprint.put("/users/<uuid:user_id>/policy")
