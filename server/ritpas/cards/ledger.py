@@ -66,5 +66,6 @@ def insert_message(message: IssuerMessage) -> bool:
 
 def book_payment(card: Card, messages: Sequence[IssuerMessage]) -> None:
     """Create or update the transactions of one payment from all of its `messages`."""
+    is_new_payment = len(messages) == 1
     for transaction in derive_transactions(card.user_id, messages):
-        save_transaction(db.session.merge(transaction))
+        save_transaction(transaction if is_new_payment else db.session.merge(transaction))
