@@ -1,4 +1,4 @@
-"""Usage: python -m seed
+"""Usage: python -m seed, after the locations are imported.
 
 Runs in one database transaction, and changes nothing in a database that is already seeded.
 """
@@ -6,14 +6,8 @@ Runs in one database transaction, and changes nothing in a database that is alre
 from ritpas.cli import app
 from ritpas.core.database import atomic
 from seed.accounts import create_accounts, has_sample_accounts
+from seed.history import create_history
 
-
-@atomic()
-def seed_database() -> None:
-    if has_sample_accounts():
-        return
-    create_accounts()
-
-
-with app.app_context():
-    seed_database()
+with app.app_context(), atomic():
+    if not has_sample_accounts():
+        create_history(create_accounts())

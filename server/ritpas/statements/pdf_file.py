@@ -2,13 +2,14 @@
 
 from collections.abc import Sequence
 from datetime import date, timedelta
+from pathlib import Path
+from tempfile import TemporaryDirectory
 
 from babel.dates import format_date
 from babel.numbers import format_currency, format_decimal
 
 from ritpas.core.clock import get_business_date, get_current_time
 from ritpas.statements.content import StatementContent, StatementLine, convert_to_euros
-from ritpas.statements.fonts import add_fonts
 from ritpas.statements.pdf_layout import Column, StatementPdf
 from ritpas.transactions.models import TransactionStatus
 
@@ -17,6 +18,8 @@ Lines = Sequence[StatementLine]
 DOMESTIC_COUNTRY_CODE = "NL"
 CURRENCY_PATTERN = "¤\N{NO-BREAK SPACE}#,##0.00;\N{MINUS SIGN}¤\N{NO-BREAK SPACE}#,##0.00"
 UNKNOWN_AMOUNT = "\N{EN DASH}"
+# A table row must fit on one page, whatever its glyphs. The CSV file has the full text.
+MAX_DESCRIPTION_LENGTH = 100
 
 AMOUNT_COLUMNS = [Column("vat", 19, "RIGHT"), Column("amount", 23, "RIGHT")]
 SERVICE_COLUMNS = [Column("service", 116), Column("count", 20, "RIGHT"), *AMOUNT_COLUMNS]
@@ -30,31 +33,42 @@ TRANSACTION_COLUMNS = [
 
 
 def render_pdf(content: StatementContent) -> bytes:
-    return PdfRenderer(content).render_document()
+    user, company = content.user, content.company
+    letterhead_texts = [user.name, user.email, company.name, company.address, company.city]
+    text = "".join(filter(None, [*letterhead_texts, *map(describe_line, content.lines)]))
+    pdf = StatementPdf(content.translator)
+    with TemporaryDirectory() as temporary_directory:
+        pdf.add_fonts(text, Path(temporary_directory))
+        PdfRenderer(content, pdf).add_pages()
+        return bytes(pdf.output())
 
 
 def is_domestic(line: StatementLine) -> bool:
     return line.transaction.country_code == DOMESTIC_COUNTRY_CODE
 
 
+def is_foreign(line: StatementLine) -> bool:
+    return line.transaction.country_code not in (None, DOMESTIC_COUNTRY_CODE)
+
+
 def describe_line(line: StatementLine) -> str:
     text = line.description
-    if line.transaction.country_code and not is_domestic(line):
+    if is_foreign(line):
         text += f" ({line.transaction.country_code})"
     if line.claim and line.claim.note:
         text += f" · {line.claim.note}"
-    # Without line breaks, the longest note still fits on one page.
-    return " ".join(text.split())
+    text = " ".join(text.split())
+    return text if len(text) <= MAX_DESCRIPTION_LENGTH else f"{text[:MAX_DESCRIPTION_LENGTH]}…"
 
 
 class PdfRenderer:
-    def __init__(self, content: StatementContent) -> None:
+    def __init__(self, content: StatementContent, pdf: StatementPdf) -> None:
         self.content = content
         self.get_text = content.translator.get_text
         self.locale = content.translator.cldr_locale
-        self.pdf = StatementPdf(content.translator)
+        self.pdf = pdf
 
-    def render_document(self) -> bytes:
+    def add_pages(self) -> None:
         settled_lines = self.list_lines(TransactionStatus.SETTLED)
         pending_lines = self.list_lines(TransactionStatus.PENDING)
 
@@ -68,7 +82,6 @@ class PdfRenderer:
             self.pdf.add_caption("pending_explanation")
         if not self.content.lines:
             self.pdf.add_heading("no_transactions")
-        return bytes(self.pdf.output())
 
     def list_lines(self, status: TransactionStatus) -> Lines:
         return [line for line in self.content.lines if line.transaction.status == status]
@@ -87,8 +100,6 @@ class PdfRenderer:
             (self.get_text("company"), company.name, address),
             (self.get_text("period"), date_range, self.get_text("created_on", date=today)),
         ]
-        texts = [*map("".join, columns), *map(describe_line, self.content.lines)]
-        add_fonts(self.pdf, "".join(texts))
 
         period_name = self.content.translator.format_period(period)
         self.pdf.set_title(self.get_text("document_title", period=period_name))
@@ -100,7 +111,7 @@ class PdfRenderer:
     def add_totals(self, lines: Lines) -> None:
         # Foreign VAT is reclaimed abroad, so it must stay out of the Dutch VAT return.
         domestic_lines = [line for line in lines if is_domestic(line)]
-        foreign_lines = [line for line in lines if not is_domestic(line)]
+        foreign_lines = [line for line in lines if is_foreign(line)]
         self.pdf.add_figures(
             [
                 (self.get_text("total_with_vat"), self.format_total(lines)),

@@ -7,7 +7,7 @@ from pathlib import Path
 from fpdf import FPDF, FontFace
 from fpdf.enums import TableBordersLayout, VAlign, XPos, YPos
 
-from ritpas.statements.fonts import FONT_FAMILY
+from ritpas.statements.fonts import MAIN_FONT_PATH, build_bold_font, list_fallback_font_paths
 from ritpas.statements.texts import Translator
 
 Color = tuple[int, int, int]
@@ -20,6 +20,7 @@ MUTED = (86, 96, 132)
 TINT = (244, 246, 252)
 RULE = (227, 231, 243)
 
+FONT_FAMILY = "sans"
 LOGO_PATH = Path(__file__).with_name("logo.svg")
 MARGIN = 16
 BANNER_HEIGHT = 34
@@ -44,6 +45,22 @@ class StatementPdf(FPDF):
         self.set_margins(MARGIN, MARGIN)
         self.set_auto_page_break(True, margin=MARGIN + 6)
         self.c_margin = 0
+        # Otherwise `{nb}` in a user's text is replaced by the page count.
+        self.alias_nb_pages("")
+
+    def add_fonts(self, text: str, temporary_directory: Path) -> None:
+        """Load the fonts that `text` needs. `temporary_directory` must exist until `output`."""
+        bold_font_path = temporary_directory / "bold.ttf"
+        bold_font_path.write_bytes(build_bold_font())
+        self.add_font(FONT_FAMILY, "", MAIN_FONT_PATH)
+        self.add_font(FONT_FAMILY, "B", bold_font_path)
+
+        fallback_paths = list_fallback_font_paths(text)
+        for font_path in fallback_paths:
+            self.add_font(font_path.stem, "", font_path)
+        self.set_fallback_fonts([font_path.stem for font_path in fallback_paths], exact_match=False)
+        # Shaping joins Arabic letters and orders right-to-left text.
+        self.set_text_shaping(bool(fallback_paths))
 
     def footer(self) -> None:
         page_number = self.translator.get_text("page_number", number=self.page_no())
