@@ -15,6 +15,11 @@ export const listMarkerTitles = () =>
     .map(marker => marker.props.accessibilityLabel.split(',')[0])
     .sort();
 
+export const listRowLabels = () =>
+  within(screen.getByTestId('location-list'))
+    .queryAllByRole('button', { name: /,/ })
+    .map(row => row.props.accessibilityLabel.replace(/\s/g, ' '));
+
 export async function waitForDebounce() {
   await advanceTime(DEBOUNCE_MS);
   await advanceTime(0);

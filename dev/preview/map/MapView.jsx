@@ -103,7 +103,10 @@ export default function MapView({
   useEffect(() => {
     const container = containerRef.current;
     const leafletMap = L.map(container, MAP_OPTIONS);
-    const handleSetRegion = event => showRegion(leafletMap, event.detail);
+    const handleSetRegion = event => {
+      reportDrag();
+      showRegion(leafletMap, event.detail);
+    };
     // A covered screen has no size; its map keeps the last one.
     const observer = new ResizeObserver(() => {
       if (container.clientWidth > 0) {
@@ -132,7 +135,11 @@ export default function MapView({
   return (
     <View style={style}>
       {map && <BaseMap map={map} />}
-      <div ref={containerRef} className="map-layer" data-testid={testID} />
+      <div
+        ref={containerRef}
+        className="map-layer"
+        data-testid={map && testID}
+      />
       <small className="map-credit" style={{ bottom: mapPadding.bottom }}>
         Schematic · © OpenStreetMap contributors, GeoNames
       </small>

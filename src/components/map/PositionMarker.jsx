@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useThemedStyles from '../../hooks/useThemedStyles';
 import StaticMarker from './StaticMarker';
@@ -5,7 +6,7 @@ import StaticMarker from './StaticMarker';
 const HALO_SIZE = 42;
 
 /** The driver's position, or the start of a route. */
-export default function PositionMarker({ point, label }) {
+function PositionMarker({ point, label }) {
   const styles = useThemedStyles(createStyles);
 
   return (
@@ -22,6 +23,8 @@ export default function PositionMarker({ point, label }) {
     </StaticMarker>
   );
 }
+
+export default memo(PositionMarker);
 
 const createStyles = ({ colors }) =>
   StyleSheet.create({

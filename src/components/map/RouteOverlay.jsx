@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -10,7 +10,7 @@ import StaticMarker from './StaticMarker';
 
 const PIN_SIZE = 38;
 
-export default function RouteOverlay({ trip: { origin, destination }, line }) {
+function RouteOverlay({ trip: { origin, destination }, line }) {
   const { t } = useTranslation('map');
   const { colors } = useTheme();
   const { Polyline } = usePlatform().map;
@@ -46,6 +46,8 @@ export default function RouteOverlay({ trip: { origin, destination }, line }) {
     </>
   );
 }
+
+export default memo(RouteOverlay);
 
 const styles = StyleSheet.create({
   // Puts the pin's tip at the center of the marker.

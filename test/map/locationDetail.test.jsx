@@ -1,0 +1,174 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeApi } from '../fakeApi/createFakeApi';
+import {
+  createChargeLocation,
+  createFuelStation,
+  createGarage,
+  createParkingZone,
+  createWash,
+} from '../fakeApi/mapFactories';
+import { advanceTime } from '../renderApp';
+import {
+  getMarker,
+  openLocation,
+  pressControl,
+  renderMapInUtrecht,
+} from './mapActions';
+
+async function renderDetail(location) {
+  const api = createFakeApi();
+  api.state.locations = [location];
+  const app = await renderMapInUtrecht({ api });
+  await openLocation(app.user, /,/);
+  return app;
+}
+
+const buildOpeningState = (status, change) => ({
+  status,
+  isAlwaysOpen: false,
+  nextChange: change
+    ? { timestamp: '2027-01-11T12:00:00Z', weekday: 2, ...change }
+    : null,
+});
+
+test('a fuel station shows its address, opening state, network, distance and prices', async () => {
+  await renderDetail(createFuelStation());
+
+  for (const text of [
+    'Croeselaan 6, Utrecht',
+    'Open 24 hours',
+    'Discount network',
+    '1.3 km away',
+    '€ 1.949',
+    '€ 1.799',
+  ]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+test('a zone shows its code, tariff, paid hours and boundary', async () => {
+  await renderDetail(createParkingZone());
+
+  for (const text of ['Zone 33012', '€ 5.80', 'Paid until 23:00']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+  expect(screen.getByTestId('map-polygon').props.coordinates).toContainEqual({
+    latitude: 52.1,
+    longitude: 5.13,
+  });
+});
+
+test('a wash shows its kind and weekly hours', async () => {
+  const openingHours = [1, 2, 3, 4, 5].map(weekday => ({
+    weekday,
+    startTime: '08:00',
+    endTime: '18:00',
+  }));
+
+  await renderDetail(
+    createWash({ openingHours, openingState: buildOpeningState('unknown') }),
+  );
+
+  for (const text of [
+    'Wash lane',
+    'Mon–Fri',
+    '08:00–18:00',
+    'Sat–Sun',
+    'Closed',
+  ]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
+test.each([
+  [
+    'fuel prices',
+    createFuelStation({ fuelPrices: [] }),
+    /prices of this station are unknown/,
+  ],
+  [
+    'garage tariff',
+    createGarage({ tariffCentsPerHour: null }),
+    'Tariff unknown',
+  ],
+])('missing %s are shown as unknown', async (_, location, expectedText) => {
+  await renderDetail(location);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Open until 21:00', 'open', { dayOffset: 0, localTime: '21:00' }],
+  ['Open until midnight', 'open', { dayOffset: 1, localTime: '00:00' }],
+  [
+    'Closed until tomorrow 06:00',
+    'closed',
+    { dayOffset: 1, localTime: '06:00' },
+  ],
+  ['Closed until Tue 06:00', 'closed', { dayOffset: 2, localTime: '06:00' }],
+  ['Opening hours unknown', 'unknown', null],
+])('the opening state reads "%s"', async (expectedText, status, change) => {
+  await renderDetail(
+    createGarage({ openingState: buildOpeningState(status, change) }),
+  );
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a zone is not called free after its free period has ended', async () => {
+  const change = {
+    timestamp: '2027-01-10T08:00:00Z',
+    dayOffset: 0,
+    localTime: '09:00',
+  };
+
+  await renderDetail(
+    createParkingZone({ openingState: buildOpeningState('closed', change) }),
+  );
+
+  expect(screen.getByText('Paid hours unknown')).toBeOnTheScreen();
+});
+
+test('availability updates while the detail is open', async () => {
+  const location = createChargeLocation();
+  await renderDetail(location);
+
+  location.connectors[0].status = 'offline';
+  await advanceTime(20000);
+
+  expect(getMarker(/Laadplein Jaarbeurs/)).toHaveTextContent(/1\/3/);
+});
+
+test('a location that left the policy offers no actions', async () => {
+  const { api } = await renderDetail(createFuelStation());
+
+  api.state.policy.services = ['charge'];
+  await advanceTime(20000);
+
+  expect(screen.getByText('This place is not available')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Pay with card' })).toBeNull();
+});
+
+test.each([
+  ['Apple Maps', 'https://maps.apple.com/?daddr=52.1,5.1&dirflg=d'],
+  ['Waze', 'waze://?ll=52.1,5.1&navigate=yes'],
+])('Navigate opens %s', async (name, expectedUrl) => {
+  const { user, platform } = await renderDetail(createFuelStation());
+
+  await pressControl(user, 'button', 'Navigate');
+  await pressControl(user, 'button', name);
+
+  expect(platform.links.openUrl).toHaveBeenCalledWith(expectedUrl);
+});
+
+test('a maps app that is not installed is reported', async () => {
+  const { user, platform } = await renderDetail(createFuelStation());
+  platform.links.openUrl.mockRejectedValue(
+    new Error('No handler for scheme=waze'),
+  );
+
+  await pressControl(user, 'button', 'Navigate');
+  await pressControl(user, 'button', 'Waze');
+
+  expect(screen.getByText(/Waze did not open/)).toBeOnTheScreen();
+});

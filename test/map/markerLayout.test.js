@@ -1,0 +1,86 @@
+import { layOutMarkers } from '../../src/utils/markerLayout';
+
+const ROUTE = {
+  coordinates: [
+    [5, 51],
+    [5, 53],
+  ],
+  corridorMeters: 2000,
+  stops: [],
+};
+
+const createStation = (id, lon) => ({ id, type: 'fuel', lat: 52, lon });
+
+const createCluster = (id, lon, locationCount, widthDegrees = 0.02) => ({
+  id,
+  lat: 52,
+  lon,
+  locationCount,
+  bbox: [lon, 52, lon + widthDegrees, 52.01],
+});
+
+const layOutAtCityScale = input =>
+  layOutMarkers({
+    locations: [],
+    clusters: [],
+    degreesPerPoint: 0.0001,
+    ...input,
+  });
+
+const getVariants = markers =>
+  Object.fromEntries(markers.map(({ id, variant }) => [id, variant]));
+
+test('a marker that would cover another becomes compact', () => {
+  const locations = [
+    createStation('b', 5.001),
+    createStation('a', 5),
+    createStation('c', 5.01),
+  ];
+
+  expect(getVariants(layOutAtCityScale({ locations }))).toEqual({
+    a: 'full',
+    b: 'compact',
+    c: 'full',
+  });
+});
+
+test('overlapping clusters merge and keep their total', () => {
+  const clusters = [
+    createCluster('small', 5.001, 3),
+    createCluster('large', 5, 40),
+  ];
+
+  expect(layOutAtCityScale({ clusters })).toMatchObject([
+    { id: 'large', locationCount: 43 },
+  ]);
+});
+
+test('a best stop keeps its label beside another location', () => {
+  const route = { ...ROUTE, stops: [createStation('b', 5.001)] };
+
+  expect(
+    getVariants(
+      layOutAtCityScale({ locations: [createStation('a', 5)], route }),
+    ),
+  ).toEqual({ a: 'compact', b: 'full' });
+});
+
+test('a best stop that is also in the viewport has one marker', () => {
+  const route = { ...ROUTE, stops: [createStation('a', 5)] };
+
+  expect(
+    layOutAtCityScale({ locations: [createStation('a', 5)], route }),
+  ).toMatchObject([{ locations: [{ id: 'a' }] }]);
+});
+
+test('a cluster on the route is dimmed when it is wider than the corridor', () => {
+  const clusters = [
+    createCluster('narrow', 5, 3),
+    createCluster('wide', 5.01, 900, 0.5),
+  ];
+
+  expect(getVariants(layOutAtCityScale({ clusters, route: ROUTE }))).toEqual({
+    narrow: 'full',
+    wide: 'dimmed',
+  });
+});
