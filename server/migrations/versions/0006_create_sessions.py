@@ -133,14 +133,18 @@ def upgrade() -> None:
         "mobility_sessions",
         ["evse_id"],
         unique=True,
-        postgresql_where=sa.text("origin = 'app' AND ended_at IS NULL AND NOT is_reopened"),
+        postgresql_where=sa.text(
+            "idempotency_key IS NOT NULL AND ended_at IS NULL AND NOT is_reopened"
+        ),
     )
     op.create_index(
         "uq_mobility_sessions_open_user",
         "mobility_sessions",
         ["user_id", "type"],
         unique=True,
-        postgresql_where=sa.text("origin = 'app' AND ended_at IS NULL AND NOT is_reopened"),
+        postgresql_where=sa.text(
+            "idempotency_key IS NOT NULL AND ended_at IS NULL AND NOT is_reopened"
+        ),
     )
     op.create_index(
         "uq_mobility_sessions_operator_session",

@@ -75,7 +75,7 @@ def sync_pending_transaction(session: MobilitySession) -> None:
         estimate_cents = round_cents((session.cost_cents or 0) / rate) if rate else 0
         transaction = prepare_main_transaction(session)
         transaction.status = TransactionStatus.PENDING
-        transaction.amount_cents = min(estimate_cents, MAX_ESTIMATE_CENTS)
+        transaction.amount_cents = max(0, min(estimate_cents, MAX_ESTIMATE_CENTS))
         transaction.kwh = session.kwh
         session.transaction_id = save_transaction(transaction).id
     elif session.phase == Phase.INVALIDATED and session.transaction_id is not None:

@@ -8,7 +8,7 @@ from contextlib import contextmanager
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, and_, or_
 
 from ritpas.accounts.models import User
 from ritpas.core.clock import get_current_time
@@ -90,15 +90,17 @@ def request_stop(session: MobilitySession, requested_at: datetime | None = None)
         enqueue_command(session)
 
 
-def is_charging_elsewhere(session: MobilitySession) -> bool:
-    # A newer attempt on the same EVSE is the user's retry, and the operator will refuse it.
-    return bool(
-        list_session_ids(
-            IS_OPEN,
-            MobilitySession.user_id == session.user_id,
-            MobilitySession.evse_id != session.evse_id,
-        )
+def is_start_abandoned(session: MobilitySession) -> bool:
+    """Whether the user now charges at another EVSE, or another user at this one.
+
+    A session of the same user at the same EVSE is a retry, which the operator will refuse.
+    """
+    user_id, evse_id = MobilitySession.user_id, MobilitySession.evse_id
+    is_conflicting = or_(
+        and_(user_id == session.user_id, evse_id != session.evse_id),
+        and_(user_id != session.user_id, evse_id == session.evse_id),
     )
+    return bool(list_session_ids(IS_OPEN, is_conflicting))
 
 
 def confirm_start(session: MobilitySession) -> None:
@@ -112,7 +114,7 @@ def confirm_start(session: MobilitySession) -> None:
     elif (
         session.stop_requested_at is not None
         or not session.user.is_active
-        or (is_late and is_charging_elsewhere(session))
+        or (is_late and is_start_abandoned(session))
     ):
         request_stop(session)
 

@@ -27,8 +27,9 @@ from ritpas.transactions.models import Transaction
 COMMAND_TIMEOUT = timedelta(seconds=60)
 STOP_RETRY_PERIOD = timedelta(hours=24)
 
-# A reopened session is exempt, because no constraint may refuse what an operator reports.
-EXCLUSIVE_SESSION_SQL = "origin = 'app' AND ended_at IS NULL AND NOT is_reopened"
+# No constraint may refuse what an operator reports, so the sessions that a report created or
+# reopened are exempt.
+EXCLUSIVE_SESSION_SQL = "idempotency_key IS NOT NULL AND ended_at IS NULL AND NOT is_reopened"
 
 UnitsPerEuro = Annotated[Decimal, mapped_column(Numeric(12, 6))]
 

@@ -5,6 +5,7 @@ from typing import Any
 
 import structlog
 from pydantic import ValidationError
+from sqlalchemy.exc import DataError
 
 from ritpas.clients.ocpi import OcpiRequestError
 from ritpas.operators.errors import OcpiError, OcpiStatus
@@ -36,7 +37,7 @@ def pull_module(operator: Operator, module: str, is_full: bool) -> None:
         for document in page:
             try:
                 receive_document(operator, module, document)
-            except (OcpiError, ValidationError) as error:
+            except (DataError, OcpiError, ValidationError) as error:
                 logger.warning(
                     "ocpi_object_skipped", operator=operator.name, module=module, reason=str(error)
                 )

@@ -99,7 +99,7 @@ class ChargeReport(OcpiObjectKey):
 
 
 class OcpiSession(ChargeReport):
-    session_id: UppercaseId = Field(validation_alias="id")
+    session_id: UppercaseId = Field(validation_alias=AliasPath("id"))
     status: OcpiSessionStatus
     kwh: Kwh
     total_cost: OcpiPrice | None = None

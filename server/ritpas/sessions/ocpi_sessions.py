@@ -73,6 +73,7 @@ def receive_session(operator: Operator, document: dict[str, Any]) -> None:
 
 def copy_meter_values(session: MobilitySession, operator: Operator, report: OcpiSession) -> None:
     session.started_at = report.start_date_time
+    session.ended_at = session.ended_at and max(session.ended_at, session.started_at)
     session.kwh = report.kwh
     session.power_kw = report.find_latest_volume("POWER")
     battery_percent = report.find_latest_volume("STATE_OF_CHARGE")
