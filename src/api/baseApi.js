@@ -26,6 +26,8 @@ async function sendQuery(
     if (error.status === null && !signal.aborted) {
       dispatch(connectionFailed());
     }
+    // The cached reply arrives first, so that no error screen flashes before it.
+    await extra.offlineCache.waitUntilIdle();
     return { error };
   }
 }

@@ -58,6 +58,7 @@ export function createHttpClient({ platform, tokenStore, onSignInExpired }) {
   /** Sends an axios request with the access token. A 401 causes one refresh and one retry. */
   async function sendRequest(config) {
     const tokens = tokenStore.getTokens();
+    const generation = tokenStore.getGeneration();
     try {
       return await sendWithToken(config, tokens?.accessToken);
     } catch (error) {
@@ -65,11 +66,11 @@ export function createHttpClient({ platform, tokenStore, onSignInExpired }) {
         throw error;
       }
       await refreshTokens(tokens);
-      const refreshedTokens = tokenStore.getTokens();
-      if (!refreshedTokens) {
+      // A request from before a sign-out must not be sent on behalf of the next user.
+      if (tokenStore.getGeneration() !== generation) {
         throw error;
       }
-      return sendFinalAttempt(config, refreshedTokens, 'accessToken');
+      return sendFinalAttempt(config, tokenStore.getTokens(), 'accessToken');
     }
   }
 

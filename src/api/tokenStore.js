@@ -1,9 +1,13 @@
 /** Holds the token pair in memory, backed by the keychain. */
 export function createTokenStore({ secureStorage, crashReporter }) {
   let tokens = null;
+  let generation = 0;
 
   return {
     getTokens: () => tokens,
+
+    /** Changes at every sign-out, and stays the same when the tokens are refreshed. */
+    getGeneration: () => generation,
 
     async restoreTokens() {
       tokens = await secureStorage.getTokens();
@@ -19,6 +23,7 @@ export function createTokenStore({ secureStorage, crashReporter }) {
 
     async clearTokens() {
       tokens = null;
+      generation += 1;
       await secureStorage.clearTokens();
     },
   };

@@ -23,7 +23,7 @@ export const SIZE = {
 const SHARED_COLORS = {
   onHeader: '#FFFFFF',
   onHeaderVariant: '#CBD6FF',
-  onHeaderError: '#FF9A92',
+  onHeaderError: '#FFABA4',
   headerCircle: 'rgba(255, 255, 255, 0.06)',
   headerOverlay: 'rgba(255, 255, 255, 0.1)',
   headerTrack: 'rgba(255, 255, 255, 0.18)',

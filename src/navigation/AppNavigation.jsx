@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
+import OfflinePrefetch from '../components/account/OfflinePrefetch';
 import SignedInEffects from '../components/account/SignedInEffects';
 import SwitchAccountDialog from '../components/account/SwitchAccountDialog';
 import ChargeTokenPrompt from '../components/card/ChargeTokenPrompt';
@@ -45,6 +46,7 @@ export default function AppNavigation() {
           <>
             <SessionEffects />
             <ClaimSync />
+            <OfflinePrefetch />
             <ChargeTokenPrompt />
           </>
         )}

@@ -21,7 +21,7 @@ function countFittingEntries(index) {
 }
 
 /**
- * Keeps the most recent `{arg, data}` of each query on disk. An index per endpoint lists its
+ * Keeps the most recent reply of each query on disk. An index per endpoint lists its
  * entries, newest first. Keys contain the app version, so an update never reads an older shape.
  */
 export function createOfflineCache({ keyValueStorage, config }) {
@@ -42,8 +42,8 @@ export function createOfflineCache({ keyValueStorage, config }) {
     (await readJson(getIndexKey(endpointName))) ?? [];
   const readEntry = cacheKey => readJson(getEntryKey(cacheKey));
 
-  async function writeEntry({ endpointName, cacheKey, arg, data }) {
-    const json = JSON.stringify({ arg, data });
+  async function writeEntry({ endpointName, cacheKey, data }) {
+    const json = JSON.stringify({ data });
     if (json.length > MAX_ENDPOINT_CHARACTER_COUNT) {
       return;
     }
@@ -69,6 +69,7 @@ export function createOfflineCache({ keyValueStorage, config }) {
   }
 
   return {
+    waitUntilIdle: serializeCalls(() => {}),
     readEntry: serializeCalls(readEntry),
 
     writeEntry: serializeCalls(writeEntry),

@@ -10,7 +10,9 @@ const UNCACHED_ENDPOINTS = [
   'getRoute',
   'listLocations',
   'listNearbyLocations',
-  'searchDestinations', 'getWalletStatus'];
+  'searchDestinations',
+  'getWalletStatus',
+];
 const MAX_CACHED_PAGE_COUNT = 4;
 
 const matchCachedQuery = hasStatus => (action, state) =>

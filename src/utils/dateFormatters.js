@@ -8,8 +8,12 @@ const isInCurrentYear = value =>
 
 /** Every formatter takes what `toAmsterdamTime` takes, and prints Europe/Amsterdam time. */
 export function createDateFormatters(language, t) {
+  // dayjs ends Dutch abbreviations with a full stop, which the app omits.
   const formatPattern = (value, pattern) =>
-    toAmsterdamTime(value).locale(DAYJS_LOCALES[language]).format(pattern);
+    toAmsterdamTime(value)
+      .locale(DAYJS_LOCALES[language])
+      .format(pattern)
+      .replace(/\./g, '');
 
   const formatWithOptionalYear = (value, pattern) =>
     formatPattern(value, isInCurrentYear(value) ? pattern : `${pattern} YYYY`);
@@ -25,7 +29,7 @@ export function createDateFormatters(language, t) {
     }[getAmsterdamDate(value)];
     return relativeDayKey
       ? t(relativeDayKey)
-      : formatWithOptionalYear(value, 'ddd D MMM').replace(/\./g, '');
+      : formatWithOptionalYear(value, 'ddd D MMM');
   }
 
   function formatMonth(value) {
@@ -39,6 +43,7 @@ export function createDateFormatters(language, t) {
     formatDayTime: value => `${formatDay(value)} ${formatTime(value)}`,
     formatDate: value => formatWithOptionalYear(value, 'D MMMM'),
     formatMonth,
-    formatMonthName: value => formatPattern(value, 'MMMM'),
+    formatMonthName: (value, { isShort = false } = {}) =>
+      formatPattern(value, isShort ? 'MMM' : 'MMMM'),
   };
 }

@@ -15,6 +15,7 @@ export default function ListRow({
   titleColor,
   subtitle,
   subtitleColor = 'onSurfaceVariant',
+  subtitleLineCount,
   value,
   valueStyle,
   badge,
@@ -39,7 +40,11 @@ export default function ListRow({
             {title}
           </AppText>
           {Boolean(subtitle) && (
-            <AppText variant="caption" color={subtitleColor}>
+            <AppText
+              variant="caption"
+              color={subtitleColor}
+              numberOfLines={subtitleLineCount}
+            >
               {subtitle}
             </AppText>
           )}

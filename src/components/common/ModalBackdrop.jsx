@@ -31,6 +31,7 @@ export default function ModalBackdrop({
     >
       <Pressable
         aria-hidden
+        accessible={false}
         tabIndex={-1}
         onPress={onDismiss}
         style={[StyleSheet.absoluteFill, styles.backdrop]}

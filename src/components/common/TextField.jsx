@@ -54,6 +54,7 @@ export default function TextField({
             aria-hidden
             variant={isLabelRaised ? 'caption' : 'input'}
             color={errorText ? 'error' : labelColor}
+            numberOfLines={isLabelRaised ? 2 : 1}
             style={!isLabelRaised && styles.restingLabel}
           >
             {label}
@@ -98,7 +99,12 @@ const createStyles = ({ colors, fonts }) =>
       paddingRight: 12,
       paddingVertical: 8,
     },
-    restingLabel: { position: 'absolute', left: 16, pointerEvents: 'none' },
+    restingLabel: {
+      position: 'absolute',
+      left: 16,
+      right: 12,
+      pointerEvents: 'none',
+    },
     inputRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
     // FieldFrame draws the focus indicator.
     input: {

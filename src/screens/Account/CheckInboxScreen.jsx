@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequestMagicLinkMutation } from '../../api/generated/api';
 import SubmitButton from '../../components/common/SubmitButton';
@@ -7,7 +8,7 @@ import EmptyState from '../../components/common/EmptyState';
 import WriteNotice from '../../components/common/WriteNotice';
 import ScrollScreen from '../../components/layout/ScrollScreen';
 import TopBar from '../../components/layout/TopBar';
-import useCountdown from '../../hooks/useCountdown';
+import useNow from '../../hooks/useNow';
 import useToast from '../../hooks/useToast';
 
 const RESEND_DELAY_SECONDS = 30;
@@ -18,14 +19,16 @@ export default function CheckInboxScreen({ navigation, route }) {
   const showToast = useToast();
   const [requestMagicLink, { error, isLoading }] =
     useRequestMagicLinkMutation();
-  const [seconds, restartCountdown] = useCountdown(RESEND_DELAY_SECONDS);
+  const [sentAtMs, setSentAtMs] = useState(Date.now);
+  const seconds =
+    RESEND_DELAY_SECONDS - Math.floor((useNow() - sentAtMs) / 1000);
 
   async function resendLink() {
     const result = await requestMagicLink({
       magicLinkRequest: { email, purpose, locale: i18n.language },
     });
     if (!result.error) {
-      restartCountdown();
+      setSentAtMs(Date.now());
       showToast(t('checkInbox.resent'));
     }
   }

@@ -12,7 +12,7 @@ export default function SplashScreen({ message }) {
   return (
     <View style={[styles.screen, { backgroundColor: colors.header }]}>
       <StatusBar barStyle="light-content" />
-      <Logo size={96} />
+      <Logo size={100} />
       <View style={styles.progress}>
         <ActivityIndicator
           aria-label={t('loading')}
