@@ -41,6 +41,12 @@ const serializePolicy = ({ policy }) => ({
 });
 
 const serializeBudgets = ({ user, policy, budgets }) => ({
+  periodStart: '2027-01-01',
+  resetDate: '2027-02-01',
+  totalSpentCents: budgets.reduce(
+    (total, budget) => total + budget.spentCents,
+    0,
+  ),
   items: budgets
     .filter(budget => policy.services.includes(budget.service))
     .map(budget => ({
