@@ -49,3 +49,17 @@ def test_default_policy_does_not_change_linked_users(client, admin_client):
     admin_client.put("/admin/company/default-policy", json=POLICY)
 
     assert client.get("/me/policy").json["region"] == "EUROPE"
+
+
+def test_driver_gets_only_the_new_budgets(client, set_policy):
+    set_policy()
+
+    budgets = client.get("/me/budgets").json["items"]
+
+    assert [(budget["service"], budget["limitCents"]) for budget in budgets] == [("fuel", 12_345)]
+
+
+def test_admin_sees_the_budgets_as_the_driver_does(user, client, admin_client):
+    response = admin_client.get(f"/admin/users/{user.id}/budgets")
+
+    assert response.json == client.get("/me/budgets").json

@@ -3,6 +3,7 @@ import pytest
 from tests.factories.accounts import CompanyFactory, UnlinkedUserFactory
 from tests.support.api_client import create_signed_in_client
 from tests.support.concurrency import run_concurrently
+from tests.support.outbox import deliver_outbox
 
 
 @pytest.fixture
@@ -82,3 +83,10 @@ def test_100_wrong_codes_limit_the_ip_address(client):
             link_company(other_client, "WRONG")
 
     assert link_company(client).status_code == 429
+
+
+def test_linking_issues_a_card(client):
+    link_company(client)
+    deliver_outbox()
+
+    assert len(client.get("/card").json["last4"]) == 4
