@@ -3,7 +3,7 @@ const CURRENCY_PATTERN = /^\s*(€|euro?)|(€|euro?)\s*$/gi;
 const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 // Captures the euros, their group separator, and the decimals. A dash means no cents: `12,-`.
 const AMOUNT_PATTERN =
-  /^(\d*|\d{1,3}([.,\s])\d{3}(?:\2\d{3})*(?!\2))(?:[.,](?:(\d{1,2})|[-–]{0,2}))?$/;
+  /^(\d*|[1-9]\d{0,2}([.,\s])\d{3}(?:\2\d{3})*(?!\2))(?:[.,](?:(\d{1,2})|[-–]{0,2}))?$/;
 
 const removeCurrency = text => text.replace(CURRENCY_PATTERN, '').trim();
 

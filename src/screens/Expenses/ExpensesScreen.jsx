@@ -19,7 +19,7 @@ import StaleNotice from '../../components/common/StaleNotice';
 import NavyHeader from '../../components/layout/NavyHeader';
 import Screen from '../../components/layout/Screen';
 import ScrollScreen from '../../components/layout/ScrollScreen';
-import NextPageStatus from '../../components/transactions/NextPageStatus';
+import NextPageStatus from '../../components/common/NextPageStatus';
 import { SIZE } from '../../config/theme';
 import useCanClaim from '../../hooks/useCanClaim';
 import useReceiptCapture from '../../hooks/useReceiptCapture';
