@@ -1,11 +1,11 @@
 from collections.abc import Sequence
+from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, tuple_
+from sqlalchemy import ColumnElement, func, literal, select, tuple_
 
 from ritpas.core.database import db
 from ritpas.core.errors import NotFoundError
-from ritpas.core.pagination import fetch_page
 from ritpas.transactions.models import SPENT_STATUSES, Transaction
 from ritpas.transactions.schemas import (
     MonthTotalResponse,
@@ -18,6 +18,9 @@ SPENT_CENTS = func.coalesce(
 ).label("spent_cents")
 
 SORT_COLUMNS = (Transaction.budget_month, Transaction.occurred_at, Transaction.id)
+SELECT_NEWEST_FIRST = select(
+    Transaction.__table__, literal(Transaction.currency).label("currency")
+).order_by(*(column.desc() for column in SORT_COLUMNS))
 
 
 def get_transaction(user_id: UUID, transaction_id: UUID) -> Transaction:
@@ -32,30 +35,32 @@ def list_transactions(user_id: UUID, query: TransactionQuery) -> TransactionList
     if query.service is not None:
         conditions.append(Transaction.service == query.service)
 
-    statement = (
-        select(Transaction).where(*conditions).order_by(*(column.desc() for column in SORT_COLUMNS))
-    )
+    statement = SELECT_NEWEST_FIRST.where(*conditions).limit(query.limit + 1)
     if query.cursor is not None:
         cursor_row = select(*SORT_COLUMNS).filter_by(id=query.cursor, user_id=user_id)
         statement = statement.where(
             tuple_(*SORT_COLUMNS) < cursor_row.correlate(None).scalar_subquery()
         )
-    page = fetch_page(statement, query.limit, lambda transaction: str(transaction.id))
+    # Dictionaries load and validate about three times as fast as model instances.
+    result = db.session.execute(statement)
+    column_names = list(result.keys())
+    rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
+
+    items = rows[: query.limit]
     return TransactionListResponse(
-        items=page.items,
-        next_cursor=page.next_cursor,
-        month_totals=list_month_totals(conditions, page.items),
+        items=items,
+        next_cursor=str(items[-1]["id"]) if len(rows) > len(items) else None,
+        month_totals=list_month_totals(conditions, {item["budget_month"] for item in items}),
     )
 
 
 def list_month_totals(
-    conditions: Sequence[ColumnElement[bool]], transactions: Sequence[Transaction]
+    conditions: Sequence[ColumnElement[bool]], budget_months: set[date]
 ) -> list[MonthTotalResponse]:
-    budget_months = {transaction.budget_month for transaction in transactions}
     rows = db.session.execute(
         select(Transaction.budget_month, SPENT_CENTS)
         .where(*conditions, Transaction.budget_month.in_(budget_months))
         .group_by(Transaction.budget_month)
         .order_by(Transaction.budget_month.desc())
     )
-    return [MonthTotalResponse.model_validate(row) for row in rows]
+    return [MonthTotalResponse(budget_month=month, spent_cents=cents) for month, cents in rows]
