@@ -1,1 +1,5 @@
-export default [];
+import TransactionDetailScreen from '../../screens/Transactions/TransactionDetailScreen';
+
+export default [
+  { name: 'TransactionDetail', component: TransactionDetailScreen },
+];

@@ -1,8 +1,113 @@
-import { useTranslation } from 'react-i18next';
-import NavyHeader from '../../components/layout/NavyHeader';
-import ScrollScreen from '../../components/layout/ScrollScreen';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import ListSkeleton from '../../components/common/ListSkeleton';
+import NextPageStatus from '../../components/common/NextPageStatus';
+import PullToRefresh from '../../components/common/PullToRefresh';
+import QueryState from '../../components/common/QueryState';
+import StaleNotice from '../../components/common/StaleNotice';
+import Screen from '../../components/layout/Screen';
+import MonthHeading from '../../components/transactions/MonthHeading';
+import NoTransactions from '../../components/transactions/NoTransactions';
+import ServiceFilter from '../../components/transactions/ServiceFilter';
+import SpendingHeader from '../../components/transactions/SpendingHeader';
+import StatementSheet from '../../components/transactions/StatementSheet';
+import TransactionRow from '../../components/transactions/TransactionRow';
+import { SIZE } from '../../config/theme';
+import useSessionBarInset from '../../hooks/useSessionBarInset';
+import useTransactionList from '../../hooks/useTransactionList';
+
+// FlashList's default would keep a new first row above the visible area.
+const MAINTAIN_POSITION = { disabled: true };
+
+const getRowKey = row => row.key;
+const getRowType = row => row.type;
+
+const renderRow = ({ item }) =>
+  item.type === 'month' ? (
+    <MonthHeading month={item.month} spentCents={item.spentCents} />
+  ) : (
+    <TransactionRow
+      transaction={item.transaction}
+      isFirst={item.isFirst}
+      isLast={item.isLast}
+    />
+  );
 
 export default function TransactionsScreen() {
-  const { t } = useTranslation();
-  return <ScrollScreen header={<NavyHeader title={t('tabs.Transactions')} />} />;
+  const [service, setService] = useState();
+  const [isStatementVisible, setIsStatementVisible] = useState(false);
+  const {
+    budgetsQuery,
+    pagesQuery,
+    rows,
+    filterServices,
+    loadNextPage,
+    refreshList,
+  } = useTransactionList(service);
+  const bottomInset = useSessionBarInset();
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+
+  return (
+    <Screen variant="navy">
+      <FlashList
+        ref={listRef}
+        testID="transaction-list"
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        maintainVisibleContentPosition={MAINTAIN_POSITION}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        refreshControl={<PullToRefresh isOnHeader onRefresh={refreshList} />}
+        contentContainerStyle={{ paddingBottom: bottomInset + 12 }}
+        ListHeaderComponent={
+          <>
+            <SpendingHeader
+              budgetsQuery={budgetsQuery}
+              onExport={() => setIsStatementVisible(true)}
+            />
+            <StaleNotice
+              query={pagesQuery.isError ? pagesQuery : budgetsQuery}
+              style={styles.block}
+            />
+            {filterServices.length > 0 && (
+              <ServiceFilter
+                services={filterServices}
+                selectedService={service}
+                onSelect={setService}
+                style={styles.filter}
+              />
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          <QueryState
+            query={pagesQuery}
+            skeleton={<ListSkeleton rowCount={6} style={styles.block} />}
+          >
+            {() => (
+              <NoTransactions
+                service={service}
+                onClearFilter={() => setService(undefined)}
+              />
+            )}
+          </QueryState>
+        }
+        ListFooterComponent={<NextPageStatus query={pagesQuery} />}
+      />
+      <StatementSheet
+        isVisible={isStatementVisible}
+        onDismiss={() => setIsStatementVisible(false)}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  block: { marginTop: 14, marginHorizontal: SIZE.screenPadding },
+  filter: { marginTop: 8, marginBottom: -6 },
+});

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import useBudget from '../../hooks/useBudget';
+import Card from '../common/Card';
+import ListRow from '../common/ListRow';
+import { getTransactionIcon } from './transactionIcon';
+
+const HOME_COUNTRY_CODE = 'NL';
+
+export default function TransactionLocation({ transaction }) {
+  const navigation = useNavigation();
+  const { address, city, countryCode, locationId, service } = transaction;
+  const isServiceAllowed = Boolean(useBudget(service));
+  const canOpenLocation = locationId !== null && isServiceAllowed;
+
+  const area = [city, countryCode !== HOME_COUNTRY_CODE && countryCode]
+    .filter(Boolean)
+    .join(', ');
+  const [title, subtitle] = [address, area].filter(Boolean);
+  if (!title) {
+    return null;
+  }
+
+  return (
+    <Card>
+      <ListRow
+        icon="map-marker-outline"
+        tone={getTransactionIcon(transaction).tone}
+        title={title}
+        subtitle={subtitle}
+        hasChevron={canOpenLocation}
+        onPress={
+          canOpenLocation
+            ? () => navigation.navigate('LocationDetail', { locationId })
+            : undefined
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import useFormatters from '../../hooks/useFormatters';
+import useThemedStyles from '../../hooks/useThemedStyles';
+import useTransactionTexts from '../../hooks/useTransactionTexts';
+import { isCountedAsSpent } from '../../utils/transactions';
+import GroupedRow from '../common/GroupedRow';
+import ListRow from '../common/ListRow';
+import { getTransactionIcon } from './transactionIcon';
+import TransactionStatusBadge from './TransactionStatusBadge';
+
+function TransactionRow({ transaction, isFirst, isLast }) {
+  const styles = useThemedStyles(createStyles);
+  const navigation = useNavigation();
+  const { formatEuroCents } = useFormatters();
+  const { title, summary } = useTransactionTexts(transaction);
+  const hasBadge =
+    transaction.status !== 'settled' || transaction.amountCents < 0;
+
+  return (
+    <GroupedRow isFirst={isFirst} isLast={isLast}>
+      <ListRow
+        {...getTransactionIcon(transaction)}
+        title={title}
+        subtitle={summary}
+        value={formatEuroCents(transaction.amountCents)}
+        valueStyle={!isCountedAsSpent(transaction) && styles.uncountedAmount}
+        badge={hasBadge && <TransactionStatusBadge transaction={transaction} />}
+        onPress={() =>
+          navigation.navigate('TransactionDetail', {
+            transactionId: transaction.id,
+          })
+        }
+      />
+    </GroupedRow>
+  );
+}
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    uncountedAmount: {
+      color: colors.onSurfaceVariant,
+      textDecorationLine: 'line-through',
+    },
+  });
+
+export default memo(TransactionRow);
