@@ -95,10 +95,10 @@ def main() -> None:
         )
     except psycopg.OperationalError as error:
         sys.exit(
-            f"Cannot connect to PostgreSQL: start it, or set DATABASE_URL ({get_first_line(error)})."
+            f"Cannot reach PostgreSQL: start it, or set DATABASE_URL ({get_first_line(error)})."
         )
     except redis.RedisError as error:
-        sys.exit(f"Cannot connect to Redis: start it, or set REDIS_URL ({get_first_line(error)}).")
+        sys.exit(f"Cannot reach Redis: start it, or set REDIS_URL ({get_first_line(error)}).")
 
 
 if __name__ == "__main__":

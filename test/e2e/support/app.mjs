@@ -7,7 +7,7 @@ function createUrlMatcher(apiPath) {
 }
 
 /** Operates the simulated phone in `page`. */
-export function createApp(page, { hasSystemBars }) {
+export function createApp(page, { hasSystemBars, language }) {
   const setDeviceState = changes =>
     page.evaluate(value => window.device.updateState(value), changes);
 
@@ -17,6 +17,13 @@ export function createApp(page, { hasSystemBars }) {
     await page.route(matchesUrl, handler);
     return () => page.unroute(matchesUrl, handler);
   }
+
+  const editReplies = (apiPath, editBody) =>
+    interceptRequests(apiPath, async route => {
+      const response = await route.fetch();
+      const json = editBody(await response.json());
+      await route.fulfill({ response, json });
+    });
 
   async function restart({ link } = {}) {
     const query = new URLSearchParams({
@@ -30,6 +37,10 @@ export function createApp(page, { hasSystemBars }) {
   return {
     /** Launches the app: signed in as `user`, with `deviceState`, or from `link`. */
     async open({ user, deviceState = {}, link } = {}) {
+      if (user?.isSeeded) {
+        // A seeded account is shared, so its stored language must not change.
+        await editReplies('/me', me => ({ ...me, locale: language }));
+      }
       // Any document of the preview's origin gives access to its localStorage.
       await page.goto('/control/health');
       await page.evaluate(
@@ -54,11 +65,6 @@ export function createApp(page, { hasSystemBars }) {
       interceptRequests(apiPath, route =>
         route.fulfill({ status, json: { code, message: code } }),
       ),
-    editReplies: (apiPath, editBody) =>
-      interceptRequests(apiPath, async route => {
-        const response = await route.fetch();
-        const json = editBody(await response.json());
-        await route.fulfill({ response, json });
-      }),
+    editReplies,
   };
 }

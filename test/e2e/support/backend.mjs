@@ -86,7 +86,11 @@ export function createBackend(locale) {
     async getSeededUser(accountKey) {
       const accountsFile = path.join(DEV_DIRECTORY, 'accounts.json');
       const account = JSON.parse(readFileSync(accountsFile))[accountKey];
-      return { ...account, ...(await controls.signIn(account)) };
+      return {
+        ...account,
+        isSeeded: true,
+        ...(await controls.signIn(account)),
+      };
     },
 
     setPolicy: (user, policy) => controls.setPolicy(user, buildPolicy(policy)),

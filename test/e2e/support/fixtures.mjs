@@ -25,8 +25,8 @@ export const test = baseTest.extend({
   locale: ({ language }, provide) => provide(language),
   t: async ({ language }, provide) => provide(await loadTranslations(language)),
   backend: ({ language }, provide) => provide(createBackend(language)),
-  app: ({ page, hasSystemBars }, provide) =>
-    provide(createApp(page, { hasSystemBars })),
+  app: ({ page, hasSystemBars, language }, provide) =>
+    provide(createApp(page, { hasSystemBars, language })),
 
   async page({ page, context }, provide) {
     const consoleProblems = [];

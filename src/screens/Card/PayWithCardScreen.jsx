@@ -1,0 +1,69 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGetCardQuery, useGetLocationQuery } from '../../api/generated/api';
+import PaymentCard, {
+  HEADER_OVERLAP,
+  PaymentCardSkeleton,
+} from '../../components/card/PaymentCard';
+import PaymentGuide from '../../components/card/PaymentGuide';
+import ListSkeleton from '../../components/common/ListSkeleton';
+import QueryState from '../../components/common/QueryState';
+import NavyHeader from '../../components/layout/NavyHeader';
+import ScrollScreen from '../../components/layout/ScrollScreen';
+import TopBar from '../../components/layout/TopBar';
+import useMapFilters from '../../hooks/useMapFilters';
+import useNewCardPayment from '../../hooks/useNewCardPayment';
+import usePlatform from '../../hooks/usePlatform';
+
+export default function PayWithCardScreen({ navigation, route }) {
+  const { t } = useTranslation('card');
+  const { haptics } = usePlatform();
+  const cardQuery = useGetCardQuery();
+  const { activeFilters } = useMapFilters();
+  // With the filters, this is Location Detail's cache entry, so it needs no connection.
+  const locationQuery = useGetLocationQuery({
+    locationId: route.params.locationId,
+    ...activeFilters,
+  });
+  const payment = useNewCardPayment();
+  const hasFailed = cardQuery.isError && !cardQuery.currentData;
+
+  useEffect(() => {
+    if (payment) {
+      haptics.triggerFeedback(
+        payment.status === 'declined' ? 'error' : 'success',
+      );
+      navigation.replace('TransactionDetail', {
+        transactionId: payment.id,
+        isReceipt: true,
+      });
+    }
+  }, [haptics, navigation, payment]);
+
+  return (
+    <ScrollScreen
+      header={
+        <NavyHeader
+          overlap={hasFailed ? 0 : HEADER_OVERLAP}
+          topBar={
+            <TopBar isOnHeader title={t('pay.title')} navigationIcon="close" />
+          }
+        />
+      }
+    >
+      <QueryState query={cardQuery} skeleton={<PaymentCardSkeleton />}>
+        {card => (
+          <>
+            <PaymentCard card={card} />
+            <QueryState
+              query={locationQuery}
+              skeleton={<ListSkeleton rowCount={2} />}
+            >
+              {location => <PaymentGuide card={card} location={location} />}
+            </QueryState>
+          </>
+        )}
+      </QueryState>
+    </ScrollScreen>
+  );
+}

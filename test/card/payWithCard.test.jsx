@@ -1,0 +1,131 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeApi } from '../fakeApi/createFakeApi';
+import {
+  createFuelStation,
+  createGarage,
+  createWash,
+} from '../fakeApi/mapFactories';
+import { addTransaction } from '../fakeApi/transactionsRoutes';
+import { createFakePlatform } from '../fakePlatform/createFakePlatform';
+import {
+  openLocation,
+  pressControl,
+  renderMapInUtrecht,
+} from '../map/mapActions';
+import { advanceTime, triggerEvent } from '../renderApp';
+
+const WAITING_TEXT = 'Your payment will appear here';
+
+async function openPayWithCard({
+  api = createFakeApi(),
+  location = createFuelStation(),
+  isInWallet = true,
+} = {}) {
+  const platform = createFakePlatform();
+  platform.wallet.hasCard.mockResolvedValue(isInWallet);
+  api.state.locations = [location];
+  const app = await renderMapInUtrecht({ api, platform });
+  await openLocation(app.user, new RegExp(location.name));
+  await pressControl(app.user, 'button', 'Pay with card');
+  await advanceTime(100);
+  return app;
+}
+
+test.each([
+  ['pump', createFuelStation, '€ 400.00', /The pump reserves an amount/],
+  ['garage', createGarage, '€ 100.00', /at the entrance and the exit/],
+  ['wash', createWash, '€ 30.00', /Choose your programme/],
+])(
+  'shows the budget and how to pay at a %s',
+  async (_, createLocation, expectedBudget, expectedHint) => {
+    await openPayWithCard({ location: createLocation() });
+
+    expect(await screen.findByText(expectedHint)).toBeOnTheScreen();
+    expect(screen.getByText(expectedBudget)).toBeOnTheScreen();
+  },
+);
+
+test('offers the wallet first when this phone does not have the card', async () => {
+  await openPayWithCard({ isInWallet: false });
+
+  expect(
+    await screen.findByRole('button', { name: 'Add to wallet' }),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText(WAITING_TEXT)).not.toBeOnTheScreen();
+});
+
+test('says that the budget is used up instead of how to pay', async () => {
+  const api = createFakeApi();
+  api.state.budgets[0].spentCents = 40000;
+
+  await openPayWithCard({ api });
+
+  expect(
+    await screen.findByText('Budget for this service used up'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText(WAITING_TEXT)).not.toBeOnTheScreen();
+});
+
+test('lets the driver unblock the card and go on', async () => {
+  const api = createFakeApi();
+  api.state.card.status = 'blocked';
+  const { user } = await openPayWithCard({ api });
+
+  await pressControl(user, 'switch', 'Block card');
+
+  expect(await screen.findByText(WAITING_TEXT)).toBeOnTheScreen();
+});
+
+test('shows the receipt as soon as the payment arrives', async () => {
+  const { api } = await openPayWithCard();
+
+  await triggerEvent(() => addTransaction(api, { amountCents: 6120 }));
+
+  expect(screen.getByText('€ 61.20')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
+});
+
+test('shows the reason as soon as a payment is declined', async () => {
+  const { api, platform } = await openPayWithCard();
+
+  await triggerEvent(() =>
+    addTransaction(api, {
+      status: 'declined',
+      declineReason: 'region_not_allowed',
+    }),
+  );
+
+  expect(screen.getByText('Outside your region')).toBeOnTheScreen();
+  expect(platform.haptics.triggerFeedback).toHaveBeenLastCalledWith('error');
+});
+
+test('takes neither an earlier payment nor a session for the result', async () => {
+  const api = createFakeApi();
+  addTransaction(api, { source: 'card' });
+  await openPayWithCard({ api });
+
+  await triggerEvent(() =>
+    addTransaction(api, { source: 'app', service: 'park' }),
+  );
+
+  expect(screen.getByText(WAITING_TEXT)).toBeOnTheScreen();
+});
+
+test('polls for the payment while the socket is down', async () => {
+  const api = createFakeApi();
+  api.setSocketAvailable(false);
+  await openPayWithCard({ api });
+
+  addTransaction(api, { amountCents: 6120 });
+  await advanceTime(5000);
+
+  expect(await screen.findByText('€ 61.20')).toBeOnTheScreen();
+});
+
+test('says that paying works without a connection', async () => {
+  const { api } = await openPayWithCard();
+
+  await triggerEvent(() => api.setOffline(true));
+
+  expect(screen.getByText(/you can still pay/)).toBeOnTheScreen();
+});
