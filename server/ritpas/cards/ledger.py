@@ -32,12 +32,12 @@ def list_messages(payment_id: UUID) -> Sequence[IssuerMessage]:
 def build_message(
     message_id: str, message_type: MessageType, payload: IssuerPayload, card: Card | None
 ) -> IssuerMessage:
-    # A clearing or refund without an authorization is a payment of its own.
-    payment_key = f"{payload.card_id}/{payload.authorization_id or message_id}"
+    card_namespace = uuid5(PAYMENT_ID_NAMESPACE, payload.card_id)
     return IssuerMessage(
         id=message_id,
         type=message_type,
-        payment_id=uuid5(PAYMENT_ID_NAMESPACE, payment_key),
+        # A clearing or refund without an authorization is a payment of its own.
+        payment_id=uuid5(card_namespace, payload.authorization_id or message_id),
         issuer_card_id=payload.card_id,
         card_id=card.id if card else None,
         authorization_id=payload.authorization_id,
