@@ -22,7 +22,10 @@ export default function useReceiptCapture(onCaptured) {
   /** Resolves to null after a failure, which the user is told about. */
   const runStep = (step, input, errorKey) =>
     step(platform, input).catch(error => {
-      platform.crashReporter.captureException(error);
+      // A damaged photo is bad input, not a fault of the app.
+      if (step !== compressPhoto) {
+        platform.crashReporter.captureException(error);
+      }
       showToast(t(`captureErrors.${errorKey}`), 'error');
       return null;
     });

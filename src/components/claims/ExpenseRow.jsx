@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import useFormatters from '../../hooks/useFormatters';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import ListRow from '../common/ListRow';
 import StatusBadge from '../common/StatusBadge';
 import ReceiptThumbnail from './ReceiptThumbnail';
@@ -15,6 +16,7 @@ export default function ExpenseRow({
 }) {
   const { t } = useTranslation('claims');
   const { formatDay, formatEuroCents } = useFormatters();
+  const hasLargeText = useHasLargeText();
   const { amountCents, date, category, note } = fields;
   const title = t(category ? `categories.${category}` : 'form.title');
   const subtitle =
@@ -30,7 +32,7 @@ export default function ExpenseRow({
       title={title}
       subtitle={subtitle}
       subtitleColor={problem ? 'error' : undefined}
-      subtitleLineCount={2}
+      subtitleLineCount={problem || hasLargeText ? 3 : 1}
       value={amount}
       badge={<StatusBadge {...badge} />}
       onPress={onPress}
