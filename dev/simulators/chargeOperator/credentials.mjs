@@ -61,7 +61,7 @@ export function createCredentialsRouter({ env, baseUrl, state, saveState }) {
       token: getInboundToken(),
       url: `${baseUrl}/versions`,
       roles: [
-        { ...OCPI_PARTY, role: 'CPO', business_details: { name: 'Laadplein' } },
+        { ...OCPI_PARTY, role: 'CPO', business_details: { name: 'Laadnet' } },
       ],
     });
 

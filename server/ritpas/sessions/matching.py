@@ -7,7 +7,7 @@ from sqlalchemy import or_, select
 
 from ritpas.accounts.models import User
 from ritpas.charge_tokens.ocpi_tokens import OcpiTokenType, find_user_by_token
-from ritpas.core.database import db, select_for_update
+from ritpas.core.database import db
 from ritpas.locations.models import Connector, Location
 from ritpas.locations.ocpi_ids import derive_connector_id, derive_evse_id, derive_location_id
 from ritpas.operators.models import Operator
@@ -82,8 +82,9 @@ def find_by_evse_and_time(user: User, report: ChargeReport) -> MobilitySession |
     window_start = report.start_date_time - TIME_TOLERANCE
     window_end = (report.end_date_time or report.last_updated) + TIME_TOLERANCE
     statement = (
-        select_for_update(MobilitySession)
-        .filter_by(user_id=user.id, origin=get_origin(report), evse_id=get_evse_id(report))
+        SELECT_SESSION.filter_by(
+            user_id=user.id, origin=get_origin(report), evse_id=get_evse_id(report)
+        )
         .where(MobilitySession.started_at <= window_end)
         .where(or_(IS_OPEN, MobilitySession.ended_at >= window_start))
     )

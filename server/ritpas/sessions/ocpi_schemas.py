@@ -17,7 +17,7 @@ MAX_TIME = datetime(2075, 1, 1, tzinfo=UTC)
 
 BoundedTimestamp = Annotated[OcpiTimestamp, Field(le=MAX_TIME)]
 Cost = Annotated[Decimal, Field(ge=-MAX_COST, le=MAX_COST)]
-Kwh = Annotated[Decimal, Field(ge=-MAX_KWH, le=MAX_KWH)]
+Kwh = Annotated[Decimal, Field(ge=-MAX_KWH, le=MAX_KWH), AfterValidator(lambda kwh: round(kwh, 3))]
 UppercaseId = Annotated[OcpiId, AfterValidator(str.upper)]
 # Operators send an empty string for an absent reference.
 OptionalId = Annotated[

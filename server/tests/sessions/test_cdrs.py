@@ -47,8 +47,9 @@ def test_half_a_cent_rounds_up_without_floating_point_error(api, cpo):
     assert api.list_transactions("amountCents", "vatCents") == [(101, 0)]
 
 
-def test_location_header_leads_to_the_cdr(cpo):
-    response = cpo.client.post(CDRS_PATH, json=cpo.build_cdr())
+@pytest.mark.parametrize("path", [CDRS_PATH, f"{CDRS_PATH}/"])
+def test_location_header_leads_to_the_cdr(cpo, path):
+    response = cpo.client.post(path, json=cpo.build_cdr())
 
     assert cpo.client.get(urlsplit(response.location).path).json["data"] == cpo.build_cdr()
 

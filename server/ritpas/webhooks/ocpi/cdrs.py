@@ -18,7 +18,7 @@ from ritpas.webhooks.ocpi.transport import (
 blueprint = APIBlueprint("cdrs", __name__, enable_openapi=False)
 
 
-@blueprint.post("")
+@blueprint.post("", strict_slashes=False)
 def post_cdr() -> Response:
     document = read_json_object()
     key = OcpiObjectKey.model_validate(document)
