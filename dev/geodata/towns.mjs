@@ -15,6 +15,21 @@ const DUTCH_NAMES = {
   'The Hague': 'Den Haag',
 };
 
+const PROVINCE_NAMES = {
+  'NL.01': 'Drenthe',
+  'NL.02': 'Friesland',
+  'NL.03': 'Gelderland',
+  'NL.04': 'Groningen',
+  'NL.05': 'Limburg',
+  'NL.06': 'Noord-Brabant',
+  'NL.07': 'Noord-Holland',
+  'NL.09': 'Utrecht',
+  'NL.10': 'Zeeland',
+  'NL.11': 'Zuid-Holland',
+  'NL.15': 'Overijssel',
+  'NL.16': 'Flevoland',
+};
+
 // GeoNames lists Houten with 1,335 inhabitants.
 const CORRECTED_POPULATIONS = { Houten: 45000 };
 
@@ -29,6 +44,7 @@ function parseTown(line) {
     point: [Number(columns[5]), Number(columns[4])],
     isDistrict: columns[7] === 'PPLX',
     countryCode: columns[8],
+    province: PROVINCE_NAMES[`${columns[8]}.${columns[10]}`],
     population,
   };
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useGetPolicyQuery, useListLocationsQuery } from '../api/generated/api';
@@ -16,6 +17,7 @@ import useMapFilters from './useMapFilters';
  */
 export default function useViewportLocations(bbox) {
   const dispatch = useDispatch();
+  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const { types, activeFilters } = useMapFilters();
   const policyQuery = useGetPolicyQuery();
@@ -23,7 +25,8 @@ export default function useViewportLocations(bbox) {
   const hasTypes = types.length > 0;
   const locationsQuery = useListLocationsQuery(
     { bbox: bbox.join(), types, ...activeFilters },
-    { ...useLiveQueryOptions(), skip: !hasTypes },
+    // Subscribing again on focus refreshes the markers.
+    { ...useLiveQueryOptions(), skip: !hasTypes || !isFocused },
   );
   const { currentData, data, isError } = locationsQuery;
   const filterKey = JSON.stringify([policyQuery.data?.region, activeFilters]);

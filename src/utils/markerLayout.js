@@ -8,7 +8,7 @@ import {
 
 // The space that a marker takes on the screen, in points.
 const LOCATION_SIZE = { width: 68, height: 30 };
-const CLUSTER_SIZE = { width: 42, height: 42 };
+const CLUSTER_SIZE = { width: 50, height: 50 };
 
 const getSize = marker => (marker.locations ? LOCATION_SIZE : CLUSTER_SIZE);
 

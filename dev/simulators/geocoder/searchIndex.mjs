@@ -33,9 +33,21 @@ function buildEntry(point, countryCode, properties) {
   };
 }
 
-function buildTownEntry({ id, name, point, countryCode, isDistrict }) {
+function buildTownEntry({
+  id,
+  name,
+  point,
+  countryCode,
+  province,
+  isDistrict,
+}) {
   const type = isDistrict ? 'district' : 'city';
-  return buildEntry(point, countryCode, { osm_id: id, type, name });
+  return buildEntry(point, countryCode, {
+    osm_id: id,
+    type,
+    name,
+    state: province,
+  });
 }
 
 function buildAddressEntry({ geometry, properties }, index) {

@@ -24,7 +24,11 @@ export default function Screen({ variant = 'plain', footer, children }) {
 
   return (
     // Edge-to-edge Android does not resize the window, so both platforms need the padding.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={isFocused}
+      style={styles.screen}
+    >
       {isFocused && (
         <StatusBar
           barStyle={isNavy || dark ? 'light-content' : 'dark-content'}

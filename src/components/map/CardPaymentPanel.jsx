@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { DEFAULT_FUEL_TYPE } from '../../config/map';
 import { SIZE } from '../../config/theme';
+import useBudget from '../../hooks/useBudget';
 import useFormatters from '../../hooks/useFormatters';
 import { selectMapFilters } from '../../store/slices/mapPreferencesSlice';
 import { describeWeeklyHours } from '../../utils/openingHours';
-import Button from '../common/Button';
+import Divider from '../common/Divider';
 import Notice from '../common/Notice';
 import ScreenFooter from '../layout/ScreenFooter';
+import BudgetLeftRow from '../sessions/BudgetLeftRow';
 import DetailTable from './DetailTable';
+import LocationActions from './LocationActions';
 
 /** Fills the Location Detail sheet of a fuel station, garage or car wash. */
 export default function CardPaymentPanel({ location, header, navigateButton }) {
@@ -19,6 +22,7 @@ export default function CardPaymentPanel({ location, header, navigateButton }) {
   const { formatEuroCents } = useFormatters();
   const fuelType = useSelector(selectMapFilters).fuelType ?? DEFAULT_FUEL_TYPE;
   const { id, type, fuelPrices, openingHours, openingState } = location;
+  const budget = useBudget(type);
 
   const priceRows = fuelPrices.map(({ fuel, centsPerLitre }) => ({
     label: t(`fuels.${fuel}`),
@@ -52,25 +56,31 @@ export default function CardPaymentPanel({ location, header, navigateButton }) {
           />
         )}
       </ScrollView>
+      <Divider />
       <ScreenFooter>
-        <View style={styles.actions}>
-          {navigateButton}
-          <Button
-            icon="contactless-payment"
-            label={t('detail.payWithCard')}
-            onPress={() =>
-              navigation.navigate('PayWithCard', { locationId: id })
-            }
-            style={styles.payButton}
+        {budget && (
+          <BudgetLeftRow
+            label={t(`detail.budgetLeft.${type}`)}
+            availableCents={budget.availableCents}
+            style={styles.budget}
           />
-        </View>
+        )}
+        <LocationActions
+          navigateButton={navigateButton}
+          icon="contactless-payment"
+          label={t('detail.payWithCard')}
+          onPress={() => navigation.navigate('PayWithCard', { locationId: id })}
+        />
       </ScreenFooter>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 12, paddingHorizontal: SIZE.screenPadding, paddingBottom: 4 },
-  actions: { flexDirection: 'row', gap: 10 },
-  payButton: { flex: 1 },
+  content: {
+    gap: 12,
+    paddingHorizontal: SIZE.screenPadding,
+    paddingBottom: 14,
+  },
+  budget: { minHeight: 0, paddingHorizontal: 2, paddingVertical: 2 },
 });

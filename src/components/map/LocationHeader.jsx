@@ -34,7 +34,11 @@ export default function LocationHeader({ location, position }) {
   const addressText = joinTexts([title === name ? address : name, city], ', ');
   const distanceMeters =
     position && getLocationDistanceMeters(position, location);
-  const hasHourlyTariff = type === 'park_zone' || type === 'garage';
+  const distanceText =
+    position &&
+    (distanceMeters === 0 ? t('detail.here') : formatDistance(distanceMeters));
+  const isZone = type === 'park_zone';
+  const hasHourlyTariff = isZone || type === 'garage';
 
   return (
     <View style={styles.header}>
@@ -45,7 +49,10 @@ export default function LocationHeader({ location, position }) {
             {title}
           </AppText>
           <AppText variant="caption" color="onSurfaceVariant">
-            {addressText || t(`types.${type}`)}
+            {joinTexts([
+              addressText || t(`types.${type}`),
+              !isZone && distanceText,
+            ])}
           </AppText>
         </View>
         {hasHourlyTariff && price && (
@@ -72,17 +79,11 @@ export default function LocationHeader({ location, position }) {
         {network !== 'none' && (
           <StatusBadge tone="primary" label={t(`networks.${network}`)} />
         )}
-        {operatorName && <StatusBadge tone="primary" label={operatorName} />}
-        {position && (
-          <StatusBadge
-            label={
-              distanceMeters === 0
-                ? t('detail.here')
-                : t('detail.distance', {
-                    distance: formatDistance(distanceMeters),
-                  })
-            }
-          />
+        {operatorName && !name.includes(operatorName) && (
+          <StatusBadge label={operatorName} />
+        )}
+        {isZone && distanceText && (
+          <StatusBadge icon="map-marker" label={distanceText} />
         )}
       </View>
     </View>

@@ -16,7 +16,7 @@ import LocationMarker from './LocationMarker';
 import MapCanvas from './MapCanvas';
 import PositionMarker from './PositionMarker';
 
-const POINT_SPAN_DEGREES = 0.014;
+const POINT_SPAN_DEGREES = 0.028;
 const BOUNDARY_SCALE = 1.25;
 const FILL_ALPHA_HEX = '24';
 

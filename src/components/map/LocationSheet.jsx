@@ -1,6 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
-import { isRefusal } from '../../api/errors';
 import { SIZE } from '../../config/theme';
 import useErrorMessage from '../../hooks/useErrorMessage';
 import StaleNotice from '../common/StaleNotice';
@@ -28,7 +27,6 @@ const PANELS = {
 export default function LocationSheet({ query, location, position }) {
   const { t } = useTranslation('map');
   const getErrorMessage = useErrorMessage();
-  const navigateButton = location && <NavigateButton destination={location} />;
   const header = location && (
     <View style={styles.header}>
       <LocationHeader location={location} position={position} />
@@ -36,27 +34,18 @@ export default function LocationSheet({ query, location, position }) {
     </View>
   );
 
-  if (location && query.currentData) {
+  if (query.currentData) {
     const Panel = PANELS[location.type];
     return (
       <Panel
         location={location}
         header={header}
-        navigateButton={navigateButton}
+        navigateButton={<NavigateButton destination={location} />}
       />
     );
   }
 
   function renderStatus() {
-    if (isRefusal(query.error)) {
-      return (
-        <SheetMessage
-          icon="map-marker-off"
-          title={t('detail.unavailableTitle')}
-          message={t('detail.unavailableMessage')}
-        />
-      );
-    }
     if (query.isError) {
       return (
         <SheetMessage
@@ -77,7 +66,11 @@ export default function LocationSheet({ query, location, position }) {
         <View style={styles.paddedHeader}>{header}</View>
         {renderStatus()}
       </ScrollView>
-      <ScreenFooter>{navigateButton}</ScreenFooter>
+      <ScreenFooter>
+        {location && (
+          <NavigateButton variant="primary" destination={location} />
+        )}
+      </ScreenFooter>
     </>
   );
 }

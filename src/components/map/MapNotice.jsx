@@ -37,6 +37,7 @@ export default function MapNotice({
 const createStyles = ({ shadows }) =>
   StyleSheet.create({
     notice: {
+      marginTop: 4,
       marginHorizontal: SIZE.screenPadding,
       boxShadow: shadows.floating,
     },

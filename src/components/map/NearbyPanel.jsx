@@ -31,10 +31,13 @@ export default function NearbyPanel({ sheet, bbox, viewport, position }) {
   const isNearby =
     isPositionVisible && getBboxWidthMeters(bbox) <= MAX_NEARBY_WIDTH_METERS;
   const count = countLocations(viewport, bbox);
-  const title = t(isNearby ? 'nearby.countNearby' : 'nearby.countInView', {
-    count,
-    formattedCount: formatNumber(count),
-  });
+  const title =
+    viewport.error && count === 0
+      ? t('nearby.notLoaded')
+      : t(isNearby ? 'nearby.countNearby' : 'nearby.countInView', {
+          count,
+          formattedCount: formatNumber(count),
+        });
   const isLoading = viewport.isLoading && count === 0;
 
   function renderContent() {

@@ -33,7 +33,7 @@ function RouteOverlay({ trip: { origin, destination }, line }) {
         lon={destination.lon}
         width={PIN_SIZE}
         height={2 * PIN_SIZE}
-        zIndex={2}
+        zIndex={4}
         accessibilityLabel={t('route.destination')}
       >
         <Icon

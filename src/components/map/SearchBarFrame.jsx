@@ -4,11 +4,13 @@ import { SIZE } from '../../config/theme';
 import useThemedStyles from '../../hooks/useThemedStyles';
 
 /** The floating bar under the status bar, at the same position on the map and in the search. */
-export default function SearchBarFrame({ children }) {
+export default function SearchBarFrame({ style, children }) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, { marginTop: insets.top + 8 }]}>{children}</View>
+    <View style={[styles.bar, { marginTop: insets.top + 8 }, style]}>
+      {children}
+    </View>
   );
 }
 
@@ -19,6 +21,7 @@ const createStyles = ({ colors, shadows, dark }) =>
       flexDirection: 'row',
       alignItems: 'center',
       marginHorizontal: SIZE.screenPadding,
+      marginBottom: 6,
       paddingHorizontal: 2,
       borderWidth: 1,
       borderRadius: 26,

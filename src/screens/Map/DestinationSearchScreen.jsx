@@ -70,7 +70,7 @@ export default function DestinationSearchScreen({
   }
 
   const searchBar = (
-    <SearchBarFrame>
+    <SearchBarFrame style={styles.searchBar}>
       <IconButton
         icon="chevron-left"
         label={t('common:actions.back')}
@@ -127,6 +127,7 @@ export default function DestinationSearchScreen({
 
 const createStyles = ({ colors, fonts }) =>
   StyleSheet.create({
+    searchBar: { marginBottom: 12 },
     input: {
       minWidth: 0,
       minHeight: SIZE.touchTarget,

@@ -4,8 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { isRefusal } from '../../api/errors';
 import { useGetLocationQuery } from '../../api/generated/api';
+import EmptyState from '../../components/common/EmptyState';
 import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/layout/Screen';
+import ScrollScreen from '../../components/layout/ScrollScreen';
+import TopBar from '../../components/layout/TopBar';
 import LocationMap from '../../components/map/LocationMap';
 import LocationSheet from '../../components/map/LocationSheet';
 import { RADIUS, SIZE } from '../../config/theme';
@@ -24,7 +27,7 @@ export default function LocationDetailScreen({
     params: { locationId },
   },
 }) {
-  const { t } = useTranslation();
+  const { t } = useTranslation('map');
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { position } = usePosition();
@@ -37,9 +40,19 @@ export default function LocationDetailScreen({
   const summary = useSelector(state =>
     selectVisitedLocation(state, locationId),
   );
-  const location = isRefusal(query.error)
-    ? undefined
-    : (query.currentData ?? summary);
+  const location = query.currentData ?? summary;
+
+  if (isRefusal(query.error)) {
+    return (
+      <ScrollScreen topBar={<TopBar />}>
+        <EmptyState
+          icon="map-marker-off"
+          title={t('detail.unavailableTitle')}
+          message={t('detail.unavailableMessage')}
+        />
+      </ScrollScreen>
+    );
+  }
 
   return (
     <Screen key={locationId}>
@@ -49,7 +62,7 @@ export default function LocationDetailScreen({
           variant="floating"
           icon="chevron-left"
           color="onSurface"
-          label={t('actions.back')}
+          label={t('common:actions.back')}
           onPress={() => navigation.goBack()}
           style={styles.backButton}
         />

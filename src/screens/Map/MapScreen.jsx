@@ -26,7 +26,7 @@ import useViewportLocations from '../../hooks/useViewportLocations';
 import { selectTrip } from '../../store/slices/tripSlice';
 
 const SEARCH_AND_CHIPS_HEIGHT = 116;
-const ROUTE_MARGIN = 36;
+const ROUTE_MARGIN = 30;
 
 export default function MapScreen({ navigation }) {
   const { t } = useTranslation('map');
@@ -132,7 +132,7 @@ export default function MapScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  overlay: { flex: 1, gap: 4, pointerEvents: 'box-none' },
+  overlay: { flex: 1, pointerEvents: 'box-none' },
   controls: {
     flex: 1,
     justifyContent: 'flex-end',
