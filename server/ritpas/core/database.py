@@ -15,6 +15,7 @@ from sqlalchemy import DateTime, Enum, MetaData, Select, Text, make_url, select
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
 from ritpas.core.clock import get_current_time
+from ritpas.core.threads import run_in_background
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 REQUEST_STATEMENT_TIMEOUT = timedelta(seconds=10)
@@ -102,11 +103,15 @@ def atomic() -> Iterator[None]:
     finally:
         del db.session.info[AFTER_COMMIT_KEY]
     for callback in callbacks:
-        callback()
+        run_in_background(callback)
 
 
 def run_after_commit(callback: Callable[[], None]) -> None:
-    """Call `callback` once the enclosing `atomic` block has committed."""
+    """Call `callback` once the enclosing `atomic` block has committed.
+
+    A reply does not wait for it, so an unresponsive Redis cannot delay a card authorization.
+    `callback` cannot use the application context.
+    """
     db.session.info[AFTER_COMMIT_KEY].append(callback)
 
 

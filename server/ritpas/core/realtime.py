@@ -9,12 +9,12 @@ from uuid import UUID
 
 from flask import Flask, current_app
 from flask_socketio import SocketIO
-from gevent.monkey import is_module_patched
 from socketio import RedisManager
 
 from ritpas.core.config import Settings
 from ritpas.core.database import run_after_commit
 from ritpas.core.redis_options import REDIS_TIMEOUT_OPTIONS
+from ritpas.core.threads import is_gevent_worker
 
 # The only message that a client sends is the connection request with its access token.
 MAX_SOCKET_MESSAGE_BYTES = 4096
@@ -49,7 +49,7 @@ def configure_realtime(app: Flask, settings: Settings) -> SocketIO:
         app,
         message_queue=settings.redis_url,
         channel=channel,
-        async_mode="gevent" if is_module_patched("socket") else "threading",
+        async_mode="gevent" if is_gevent_worker() else "threading",
         transports=["websocket"],
         max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
         # Sockets authenticate with a bearer token, never a cookie, so Origin grants nothing.

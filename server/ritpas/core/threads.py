@@ -1,13 +1,26 @@
-"""CPU-bound calls that must not block the other requests of a gevent worker."""
+"""Calls that must not delay the replies of a gevent worker."""
 
 from collections.abc import Callable
 from concurrent.futures import Future
 from typing import ParamSpec, TypeVar
 
-from gevent import get_hub
+from gevent import get_hub, spawn
+from gevent.monkey import is_module_patched
 
 P = ParamSpec("P")
 ResultT = TypeVar("ResultT")
+
+
+def is_gevent_worker() -> bool:
+    return bool(is_module_patched("socket"))
+
+
+def run_in_background(function: Callable[[], None]) -> None:
+    """Call `function` in its own greenlet. Outside the API no reply waits, so it runs inline."""
+    if is_gevent_worker():
+        spawn(function)
+    else:
+        function()
 
 
 def run_in_thread(function: Callable[P, ResultT], *args: P.args, **kwargs: P.kwargs) -> ResultT:
