@@ -49,13 +49,19 @@ export default function useClaimForm({ id, values }) {
     }
   }
 
+  function reportInvalidField(errors) {
+    haptics.triggerFeedback('error');
+    // An invalid amount receives the focus. Any other field may be outside the viewport.
+    if (!errors.amount) {
+      showToast(t(Object.values(errors)[0].message), 'error');
+    }
+  }
+
   return {
     control,
     hasErrors: Object.keys(formState.errors).length > 0,
     isSubmitting: formState.isSubmitting,
     hasSaveFailed,
-    submitForm: handleSubmit(sendOrSave, () =>
-      haptics.triggerFeedback('error'),
-    ),
+    submitForm: handleSubmit(sendOrSave, reportInvalidField),
   };
 }

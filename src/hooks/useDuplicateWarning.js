@@ -12,7 +12,7 @@ import { toClaimFields } from '../utils/claimSchema';
 const DEBOUNCE_MS = 300;
 
 /** Returns a warning if a claim or a payment has the draft's amount and date, otherwise null. */
-export default function useDuplicateWarning({ id, claimId, values }) {
+export default function useDuplicateWarning({ id, claimId, status, values }) {
   const { t } = useTranslation('claims');
   const { date } = values;
   const [amountCents] = useDebounce(
@@ -40,6 +40,10 @@ export default function useDuplicateWarning({ id, claimId, values }) {
     claim => claim.amountCents === amountCents && claim.date === date,
   );
 
+  // Once a draft is queued, the server's match can be that draft's own claim.
+  if (status === 'queued') {
+    return null;
+  }
   if (serverCheck?.duplicateOf === 'payment') {
     const merchant = serverCheck.merchantName;
     return t(merchant ? 'duplicate.paymentAt' : 'duplicate.payment', {

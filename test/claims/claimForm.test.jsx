@@ -32,7 +32,7 @@ test.each([
 test.each([
   ['0,00', 'The minimum is € 0.01.'],
   ['10000,01', 'The maximum is € 10,000.'],
-  ['1.234', /^Thousands or decimals\?/],
+  ['1.234', '1.234 is ambiguous. Type 1234, or use two decimals.'],
   ['abc', 'Enter an amount such as 12.50.'],
 ])('refuses the amount %p inline', async (text, expectedMessage) => {
   await renderFilledForm();

@@ -151,7 +151,9 @@ describe('a rejected claim', () => {
 
     await pressButton(user, 'Save as draft');
 
-    expect(screen.getByText('Add a photo of the receipt.')).toBeVisible();
+    expect(
+      screen.getByRole('alert', { name: 'Add a photo of the receipt.' }),
+    ).toBeVisible();
     expect(getButton('Save as draft')).toBeDisabled();
   });
 });

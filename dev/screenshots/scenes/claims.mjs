@@ -45,9 +45,7 @@ scene('form', async ({ app, backend, capture, expenses, page, t }) => {
   await expenses.getButton('claims:form.submit').click();
   await expenses.enterAmount('1.234');
   await expenses.selectDate(getClaimDate(1));
-  await expect(
-    page.getByText(t('claims:validation.amountAmbiguous')),
-  ).toBeVisible();
+  await expect(page.getByText('1234')).toBeVisible();
   await capture('form-invalid');
 
   await expenses.selectDate(getClaimDate());

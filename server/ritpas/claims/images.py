@@ -3,13 +3,14 @@
 from enum import StrEnum
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 from pillow_heif import register_heif_opener
 
 from ritpas.claims.errors import InvalidReceiptError, ReceiptResolutionTooHighError
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "HEIF", "WEBP")
 MAX_PIXEL_COUNT = 25_000_000
+MAX_ASPECT_RATIO = 50
 MAX_RECEIPT_BYTES = 2_000_000
 MAX_RECEIPT_DIMENSION = 4096
 DOWNSCALE_FACTOR = 0.8
@@ -17,7 +18,7 @@ THUMBNAIL_SIZE = (240, 288)
 JPEG_QUALITY = 85
 
 # What Pillow and pillow-heif raise for a file that is damaged or is not an image.
-DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError)
+DECODING_ERRORS = (OSError, ValueError, SyntaxError, EOFError, IndexError, RuntimeError)
 
 register_heif_opener()
 
@@ -33,8 +34,14 @@ def decode_image(upload: bytes) -> Image.Image:
         image = Image.open(BytesIO(upload), formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise ReceiptResolutionTooHighError
-        ImageOps.exif_transpose(image, in_place=True)
-        return convert_to_rgb(image)
+        if max(image.size) > min(image.size) * MAX_ASPECT_RATIO:
+            raise InvalidReceiptError
+        rgb_image = convert_to_rgb(image)
+        # exif_transpose rewrites every tag and fails on a damaged one, so it gets only this tag.
+        orientation_tag = ExifTags.Base.Orientation
+        rgb_image.getexif()[orientation_tag] = image.getexif().get(orientation_tag)
+        ImageOps.exif_transpose(rgb_image, in_place=True)
+        return rgb_image
     except Image.DecompressionBombError as error:
         raise ReceiptResolutionTooHighError from error
     except DECODING_ERRORS as error:

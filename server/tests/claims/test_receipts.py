@@ -59,6 +59,18 @@ def test_rotated_photo_is_stored_upright(store_photo):
     assert receipt.getpixel((20, 2)) == (0, 0, 0)
 
 
+def test_photo_with_a_damaged_exif_tag_is_stored_upright(store_photo):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = ROTATE_90_CLOCKWISE
+    exif[ExifTags.Base.Make] = "Camera"
+    # Gives the text of Make (0x010F) to XResolution (0x011A), which must be a number.
+    damaged_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a")
+
+    receipt = store_photo(encode_image(Image.new("RGB", (80, 40)), exif=damaged_exif))
+
+    assert Image.open(receipt).size == (40, 80)
+
+
 def test_metadata_is_removed(store_photo):
     exif = Image.Exif()
     exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSMapDatum: "private"}
@@ -99,11 +111,22 @@ def test_thumbnail_has_a_fixed_size(store_photo):
         (lambda: encode_image(create_noise((64, 64)))[:1500], "invalid_receipt"),
         (lambda: encode_image(create_noise((64, 64)), "HEIF")[:900], "invalid_receipt"),
         (lambda: encode_image(Image.new("RGB", (8, 8)), "TIFF"), "invalid_receipt"),
+        (lambda: encode_image(Image.new("RGB", (1, 60_000))), "invalid_receipt"),
         (lambda: bytes(6_000_000), "receipt_too_large"),
         (lambda: encode_image(Image.new("1", (5001, 5000)), "PNG"), "receipt_resolution_too_high"),
         (lambda: encode_image(Image.new("1", (14000,) * 2), "PNG"), "receipt_resolution_too_high"),
     ],
-    ids=["empty", "pdf", "truncated jpeg", "truncated heic", "tiff", "6 MB", "25 MP", "196 MP"],
+    ids=[
+        "empty",
+        "pdf",
+        "truncated jpeg",
+        "truncated heic",
+        "tiff",
+        "1 px wide",
+        "6 MB",
+        "25 MP",
+        "196 MP",
+    ],
 )
 def test_bad_upload_is_refused_and_the_draft_survives(
     client, claim_id, build_upload, expected_code

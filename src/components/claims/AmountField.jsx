@@ -27,7 +27,13 @@ export default function AmountField({ control, availableCents, disabled }) {
       readOnly={disabled}
       value={field.value}
       onChangeText={text => field.onChange(text.replace(/^\s*€\s*/, ''))}
-      errorText={error && t(error.message)}
+      errorText={
+        error &&
+        t(error.message, {
+          text: field.value,
+          digits: field.value.replace(/\D/g, ''),
+        })
+      }
       helperText={
         availableCents > 0
           ? t('form.budgetLeft', { amount: formatEuroCents(availableCents) })

@@ -63,9 +63,6 @@ export default function ClaimForm({ draft }) {
       footer={
         <>
           {errorMessage && <Notice tone="error" message={errorMessage} />}
-          {!errorMessage && !isSubmitting && duplicateWarning && (
-            <Notice icon="content-duplicate" message={duplicateWarning} />
-          )}
           <Button
             label={t(isOnline ? 'form.submit' : 'form.saveDraft')}
             isLoading={isSubmitting}
@@ -84,6 +81,9 @@ export default function ClaimForm({ draft }) {
       )}
       <ReceiptField {...fieldProps} />
       <AmountField {...fieldProps} availableCents={availableCents} />
+      {duplicateWarning && (
+        <Notice icon="content-duplicate" message={duplicateWarning} />
+      )}
       <FormDateField {...fieldProps} name="date" label={t('form.date')} />
       <CategoryField {...fieldProps} />
       <FormTextField

@@ -1,21 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import useFormatters from '../../hooks/useFormatters';
 import useHasLargeText from '../../hooks/useHasLargeText';
 import AppText from '../common/AppText';
 import Skeleton from '../common/Skeleton';
 import HeaderCard from '../layout/HeaderCard';
 
+const NARROW_WINDOW_WIDTH = 375;
+
 export default function ClaimTotals({ query }) {
   const { t } = useTranslation('claims');
   const { formatEuroCents, formatMonthName } = useFormatters();
   const hasLargeText = useHasLargeText();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const totals = query.currentData;
 
   if (!totals && query.isError) {
     return null;
   }
-  const month = formatMonthName(totals?.periodStart ?? Date.now());
+  const month = formatMonthName(totals?.periodStart ?? Date.now(), {
+    isShort: isNarrow,
+  });
   const figures = [
     {
       label: t('totals.awaitingApproval'),

@@ -89,9 +89,9 @@ export default function ReceiptField({ control, disabled }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 14, padding: 12 },
+  card: { gap: 12, padding: 12 },
   inlineCard: { flexDirection: 'row', alignItems: 'center' },
-  photo: { width: 88, height: 110 },
+  photo: { width: 84, height: 106 },
   inlineTexts: { flex: 1 },
   titleRow: {
     flexDirection: 'row',
@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: 18,
+    columnGap: 14,
     marginBottom: -8,
   },
   button: { paddingHorizontal: 0 },

@@ -72,7 +72,7 @@ const createStyles = ({ colors, shadows }) =>
       borderColor: colors.outlineVariant,
       backgroundColor: colors.surface,
     },
-    backdrop: { opacity: 0.55, transform: [{ scale: 1.2 }] },
+    backdrop: { opacity: 0.3, transform: [{ scale: 1.5 }] },
     hint: {
       flexDirection: 'row',
       alignItems: 'center',
