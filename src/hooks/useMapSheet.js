@@ -5,7 +5,9 @@ import { SIZE } from '../config/theme';
 
 const COLLAPSED_INDEX = 0;
 const HALF_OPEN_INDEX = 1;
+const FULLY_OPEN_INDEX = 2;
 const HALF_OPEN_WINDOW_FRACTION = 0.39;
+const MIN_LIST_HEIGHT = 180;
 
 export const getCollapsedHeight = (headerHeight = SIZE.touchTarget) =>
   SHEET_HANDLE_HEIGHT + headerHeight + SIZE.tabBarClearance;
@@ -26,6 +28,10 @@ export default function useMapSheet(trip) {
     collapsedHeight + SIZE.touchTarget,
   );
   const isOpen = index > COLLAPSED_INDEX;
+  const openIndex =
+    halfOpenHeight - collapsedHeight < MIN_LIST_HEIGHT
+      ? FULLY_OPEN_INDEX
+      : HALF_OPEN_INDEX;
 
   return {
     index,
@@ -38,7 +44,7 @@ export default function useMapSheet(trip) {
     ),
     setIndex,
     collapseSheet: () => setIndex(COLLAPSED_INDEX),
-    toggleSheet: () => setIndex(isOpen ? COLLAPSED_INDEX : HALF_OPEN_INDEX),
+    toggleSheet: () => setIndex(isOpen ? COLLAPSED_INDEX : openIndex),
     measureHeader: event =>
       setHeaderHeight(
         Math.max(SIZE.touchTarget, event.nativeEvent.layout.height),

@@ -37,11 +37,11 @@ export function getLocationDistanceMeters(point, location) {
   );
 }
 
-/** Returns a region that is `spanDegrees` of longitude wide on any map that is higher than wide. */
+/** Returns a region that is `spanDegrees` of longitude wide and low enough for any map's height. */
 export const buildRegion = ({ lat, lon }, spanDegrees) => ({
   latitude: lat,
   longitude: lon,
-  latitudeDelta: spanDegrees * getLongitudeScale(lat),
+  latitudeDelta: spanDegrees / 10,
   longitudeDelta: spanDegrees,
 });
 

@@ -8,7 +8,8 @@ import {
 
 // The space that a marker takes on the screen, in points.
 const LOCATION_SIZE = { width: 68, height: 30 };
-const CLUSTER_SIZE = { width: 50, height: 50 };
+const CLUSTER_SIZE = { width: 36, height: 36 };
+const CLUSTER_GAP = 14;
 
 const getSize = marker => (marker.locations ? LOCATION_SIZE : CLUSTER_SIZE);
 
@@ -23,9 +24,10 @@ function areOverlapping(first, second, degreesPerPoint) {
     Math.abs(first.lat - second.lat) /
     getLongitudeScale(first.lat) /
     degreesPerPoint;
+  const gap = first.locationCount && second.locationCount ? CLUSTER_GAP : 0;
   return (
-    distanceX < (getSize(first).width + getSize(second).width) / 2 &&
-    distanceY < (getSize(first).height + getSize(second).height) / 2
+    distanceX < gap + (getSize(first).width + getSize(second).width) / 2 &&
+    distanceY < gap + (getSize(first).height + getSize(second).height) / 2
   );
 }
 
@@ -78,13 +80,16 @@ export function layOutMarkers({ locations, clusters, route, degreesPerPoint }) {
     ...locationMarkers.filter(marker => !hasStop(marker)),
   ];
 
+  // The destination's pin is about as large as a cluster.
+  const pins =
+    route?.coordinates.slice(-1).map(([lon, lat]) => ({ lat, lon })) ?? [];
+
   const placedMarkers = [];
   for (const marker of prioritizedMarkers) {
-    const obstacle = placedMarkers.find(
-      placed =>
-        placed.variant === 'full' &&
-        areOverlapping(placed, marker, degreesPerPoint),
-    );
+    const obstacle = [
+      ...placedMarkers.filter(({ variant }) => variant === 'full'),
+      ...pins,
+    ].find(other => areOverlapping(other, marker, degreesPerPoint));
     if (route && !isOnRoute(marker, route)) {
       placedMarkers.push({ ...marker, variant: 'dimmed' });
     } else if (obstacle?.locationCount && marker.locationCount) {

@@ -84,3 +84,11 @@ test('a cluster on the route is dimmed when it is wider than the corridor', () =
     wide: 'dimmed',
   });
 });
+
+test('a marker under the pin of the destination becomes compact', () => {
+  const locations = [{ ...createStation('a', 5), lat: 53 }];
+
+  expect(getVariants(layOutAtCityScale({ locations, route: ROUTE }))).toEqual({
+    a: 'compact',
+  });
+});

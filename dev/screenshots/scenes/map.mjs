@@ -121,6 +121,7 @@ scene('route', async ({ app, backend, page, t, capture }) => {
     { app, backend, page },
     { services: ['fuel', 'charge'] },
   );
+  await app.setDeviceState({ position: { lat: 52.37, lon: 4.89 } });
   await planRoute(page, 'Eindhoven', prompt);
   await expect(
     getMarkers(page, t('map:markers.offRoute')).nth(12),

@@ -8,7 +8,7 @@ const HALO_WIDTH = 4;
 const HALO_ALPHA_HEX = '38';
 
 export default function ClusterMarker({ label, ...markerProps }) {
-  const color = useTheme().tones.primary.solid;
+  const { solid: color, text: haloColor } = useTheme().tones.primary;
   const diameter = 26 + 4 * label.length;
   const size = Math.max(SIZE.touchTarget, diameter + 2 * HALO_WIDTH);
 
@@ -20,7 +20,9 @@ export default function ClusterMarker({ label, ...markerProps }) {
       zIndex={2}
       {...markerProps}
     >
-      <View style={[styles.halo, { backgroundColor: color + HALO_ALPHA_HEX }]}>
+      <View
+        style={[styles.halo, { backgroundColor: haloColor + HALO_ALPHA_HEX }]}
+      >
         <View
           style={[
             styles.circle,
