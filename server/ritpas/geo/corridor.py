@@ -5,52 +5,30 @@ from typing import NamedTuple
 
 import numpy as np
 import shapely
-from sqlalchemy import Float, Text, bindparam, func, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import Text, bindparam, select
 
-from ritpas.core.database import db
 from ritpas.locations.filters import LocationFilter
 from ritpas.locations.geometry import (
     FloatArray,
     compute_distance_meters,
     convert_to_grid_radius,
+    get_meters_per_grid_unit,
     project_to_grid,
 )
 from ritpas.locations.models import Location
-from ritpas.locations.queries import GRID_POINT, build_filter_clause, build_filter_parameters
+from ritpas.locations.queries import LOCATIONS_IN_BOXES, FilteredQuery, build_box_parameters
 from ritpas.locations.summaries import DEFAULT_FUEL_TYPE
 
 SIMPLIFICATION_TOLERANCE_METERS = 10
 # Each section is one index scan of its bounding box.
 SECTION_LENGTH_PER_RADIUS = 2
 
-BOXES = (
-    func.unnest(
-        *(bindparam(name, type_=ARRAY(Float)) for name in ("min_x", "min_y", "max_x", "max_y"))
-    )
-    .table_valued("min_x", "min_y", "max_x", "max_y")
-    .render_derived()
-)
-SELECT_CANDIDATES = (
-    select(
-        Location.serial_number,
-        Location.lat,
-        Location.lon,
-        Location.cents_per_litre_by_fuel[bindparam("fuel_type", type_=Text)].as_float(),
-    )
-    .join_from(
-        BOXES,
-        Location,
-        GRID_POINT.bool_op("<@")(
-            func.box(
-                func.point(BOXES.c.min_x, BOXES.c.min_y), func.point(BOXES.c.max_x, BOXES.c.max_y)
-            )
-        ),
-    )
-    .where(build_filter_clause(Location))
+CENTS_PER_LITRE = Location.cents_per_litre_by_fuel[bindparam("fuel_type", type_=Text)].as_float()
+CANDIDATES_QUERY = FilteredQuery(
+    select(Location.serial_number, Location.lat, Location.lon, CENTS_PER_LITRE)
+    .select_from(LOCATIONS_IN_BOXES)
     .distinct()
 )
-SELECT_CANDIDATES_WITHOUT_SLOW_CHARGERS = SELECT_CANDIDATES.where(~Location.is_slow_charger)
 
 
 class CorridorLocation(NamedTuple):
@@ -90,9 +68,7 @@ class RouteLine:
         radius = convert_to_grid_radius(radius_meters, self._max_abs_lat)
         cuts = np.arange(0, self._grid_offsets[-1] + 1, radius * SECTION_LENGTH_PER_RADIUS)
         offsets = np.sort(np.r_[cuts, self._grid_offsets])
-        points = np.transpose(
-            [np.interp(offsets, self._grid_offsets, axis) for axis in self._points.T]
-        )
+        points = self._interpolate_points(offsets)
         # Reduce the bounds of the line segments to one box per section.
         first_segments = np.minimum(np.searchsorted(offsets, cuts), len(points) - 2)
         lower_bounds = np.minimum.reduceat(np.minimum(points[:-1], points[1:]), first_segments)
@@ -103,29 +79,26 @@ class RouteLine:
         self, lats: Sequence[float], lons: Sequence[float]
     ) -> tuple[FloatArray, FloatArray]:
         """Return the metres along the route, and the metres from it, of each position."""
-        offsets = shapely.line_locate_point(self._line, shapely.points(project_to_grid(lats, lons)))
-        meters_along, route_lats, route_lons = (
-            np.asarray(np.interp(offsets, self._grid_offsets, values))
-            for values in (self._meter_offsets, self.lats, self.lons)
+        points = project_to_grid(lats, lons)
+        offsets = np.asarray(shapely.line_locate_point(self._line, shapely.points(points)))
+        grid_distances = np.linalg.norm(points - self._interpolate_points(offsets), axis=1)
+        meters_along = np.interp(offsets, self._grid_offsets, self._meter_offsets)
+        return meters_along, grid_distances * get_meters_per_grid_unit(lats)
+
+    def _interpolate_points(self, offsets: FloatArray) -> FloatArray:
+        return np.transpose(
+            [np.interp(offsets, self._grid_offsets, axis) for axis in self._points.T]
         )
-        return meters_along, compute_distance_meters(lats, lons, route_lats, route_lons)
 
 
 def list_corridor_locations(
     route_line: RouteLine, radius_meters: float, location_filter: LocationFilter
 ) -> list[CorridorLocation]:
-    box_columns = route_line.build_covering_boxes(radius_meters).T.tolist()
-    parameters = {
-        **build_filter_parameters(location_filter),
-        **dict(zip(BOXES.c.keys(), box_columns, strict=True)),
-        "fuel_type": location_filter.fuel_type or DEFAULT_FUEL_TYPE,
-    }
-    statement = (
-        SELECT_CANDIDATES
-        if location_filter.includes_slow_chargers
-        else SELECT_CANDIDATES_WITHOUT_SLOW_CHARGERS
+    boxes = route_line.build_covering_boxes(radius_meters).tolist()
+    fuel_type = location_filter.fuel_type or DEFAULT_FUEL_TYPE
+    rows = CANDIDATES_QUERY.fetch_rows(
+        location_filter, fuel_type=fuel_type, **build_box_parameters(boxes)
     )
-    rows = db.session.execute(statement, parameters).all()
     if not rows:
         return []
     serial_numbers, lats, lons, prices = zip(*rows, strict=True)

@@ -12,15 +12,14 @@ from heapq import nsmallest
 from operator import attrgetter
 
 from ritpas.core.clock import get_current_time
-from ritpas.core.database import db
 from ritpas.geo.corridor import CorridorLocation, RouteLine, list_corridor_locations
 from ritpas.geo.schemas import RouteStop
 from ritpas.locations.enums import LocationType
 from ritpas.locations.filters import FAST_CHARGER_KW, LocationFilter
 from ritpas.locations.models import Location
 from ritpas.locations.opening_hours import get_opening_state
-from ritpas.locations.queries import build_filter_parameters
-from ritpas.locations.summaries import SELECT_BY_SERIAL_NUMBER, SummaryRow, summarize_locations
+from ritpas.locations.queries import SELECT_BY_SERIAL_NUMBER, FilteredQuery
+from ritpas.locations.summaries import SummaryRow, summarize_locations
 
 ROUTE_CORRIDOR_METERS = 2000
 # Slow chargers are so numerous that the ones beside the road suffice.
@@ -41,7 +40,7 @@ UNKNOWN_POWER_KW = 11
 # An unknown or foreign price counts as this multiple of the highest known price.
 UNKNOWN_PRICE_FACTOR = 1.05
 
-SELECT_STOP_ROWS = SELECT_BY_SERIAL_NUMBER.add_columns(Location.schedule)
+STOPS_QUERY = FilteredQuery(SELECT_BY_SERIAL_NUMBER.add_columns(Location.schedule))
 
 
 def find_purchase_cents(stop: RouteStop) -> float | None:
@@ -138,8 +137,7 @@ class StopSelector:
 
         if not shortlist:
             return []
-        parameters = build_filter_parameters(self._filter) | {"serial_numbers": list(shortlist)}
-        rows = db.session.execute(SELECT_STOP_ROWS, parameters).all()
+        rows = STOPS_QUERY.fetch_rows(self._filter, serial_numbers=list(shortlist))
         stops = [
             RouteStop(
                 **vars(summary),

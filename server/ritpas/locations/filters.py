@@ -38,6 +38,12 @@ UNFILTERED_TYPE_BITS = {
 }
 # The bits that a connector keeps while its EVSE is occupied or offline.
 ANY_STATUS_MASK = sum(bit for key, bit in CHARGE_BITS.items() if not key[0])
+# The filters that only DC chargers match. A charger that matches none of them is slow.
+FAST_CHARGER_MASK = sum(
+    bit
+    for (_, connector_type, min_kw), bit in CHARGE_BITS.items()
+    if min_kw >= FAST_CHARGER_KW or connector_type in (ConnectorType.CCS, ConnectorType.CHADEMO)
+)
 
 
 @dataclass(frozen=True)
@@ -68,7 +74,7 @@ class LocationFilter:
 
     @property
     def includes_slow_chargers(self) -> bool:
-        return LocationType.CHARGE in self.types and self.min_kw < FAST_CHARGER_KW
+        return LocationType.CHARGE in self.types and not self.mask & FAST_CHARGER_MASK
 
 
 def list_allowed_types(policy: Policy, types: Collection[LocationType]) -> tuple[LocationType, ...]:

@@ -46,11 +46,14 @@ def unproject_from_grid(x: float, y: float) -> Position:
     return Position(lat=math.degrees(lat_radians), lon=(x / GRID_SIZE - 0.5) * 360)
 
 
+def get_meters_per_grid_unit(lat: ArrayLike) -> FloatArray:
+    return np.asarray(math.tau * EARTH_RADIUS_METERS / GRID_SIZE * np.cos(np.radians(lat)))
+
+
 def convert_to_grid_radius(radius_meters: float, lat: float) -> float:
     """Return a radius in grid units that covers `radius_meters` in every direction from `lat`."""
     poleward_lat = min(abs(lat) + radius_meters / METERS_PER_DEGREE, MAX_MERCATOR_LAT)
-    parallel_meters = math.tau * EARTH_RADIUS_METERS * math.cos(math.radians(poleward_lat))
-    return radius_meters * GRID_SIZE / parallel_meters
+    return radius_meters / float(get_meters_per_grid_unit(poleward_lat))
 
 
 def get_meters_per_degree(lat: float) -> tuple[float, float]:

@@ -1,8 +1,9 @@
 """Streams a GeoJSON FeatureCollection into the locations table, in one transaction."""
 
 import codecs
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
 from dataclasses import dataclass, field
+from functools import partial
 from typing import Any, BinaryIO, NamedTuple
 from uuid import UUID
 
@@ -20,6 +21,7 @@ from ritpas.locations.storage import ColumnValues, derive_id, upsert_rows
 from ritpas.operators.ocpi_types import describe_validation_error
 
 BATCH_SIZE = 1000
+CHUNK_BYTES = 64 * 1024
 # Sources list a location twice with another spelling of these. The first feature is kept.
 DESCRIPTIVE_FIELDS = {"name", "address", "postal_code", "city"}
 
@@ -44,6 +46,13 @@ class ImportResult:
     types: set[LocationType] = field(default_factory=set)
 
 
+def iterate_features(file: BinaryIO) -> Iterator[Any]:
+    utf8_file = codecs.EncodedFile(file, "utf-8", file_encoding="utf-8-sig")
+    # Given the wrapper itself, ijson would call `readinto`, which bypasses the decoding.
+    chunks = iter(partial(utf8_file.read, CHUNK_BYTES), b"")
+    yield from ijson.items(ijson.from_iter(chunks), "features.item")
+
+
 class LocationImporter:
     """Imports one file. A location is identified by `source`, its type and its feature ID."""
 
@@ -65,8 +74,7 @@ class LocationImporter:
     @atomic()
     def import_file(self, file: BinaryIO, *, prunes: bool) -> ImportResult:
         try:
-            utf8_file = codecs.EncodedFile(file, "utf-8", file_encoding="utf-8-sig")
-            for document in ijson.items(utf8_file, "features.item"):
+            for document in iterate_features(file):
                 self._read_feature(document)
                 if len(self._pending_rows) == BATCH_SIZE:
                     self._write_pending_rows()

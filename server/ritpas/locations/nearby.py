@@ -6,7 +6,6 @@ from operator import attrgetter
 
 from sqlalchemy import bindparam, func
 
-from ritpas.core.database import db
 from ritpas.locations.filters import LocationFilter
 from ritpas.locations.geometry import (
     Position,
@@ -14,12 +13,10 @@ from ritpas.locations.geometry import (
     convert_to_grid_radius,
     project_to_grid,
 )
-from ritpas.locations.models import Location
 from ritpas.locations.queries import (
     GRID_POINT,
     SELECT_SUMMARY_ROWS,
-    build_filter_clause,
-    build_filter_parameters,
+    FilteredQuery,
 )
 from ritpas.locations.schemas import NearbyLocation
 from ritpas.locations.summaries import summarize_locations
@@ -29,33 +26,24 @@ EXTRA_CANDIDATE_COUNT = 10
 MIN_PRICE_CANDIDATE_COUNT = 50
 
 CENTER = func.point(bindparam("center_x"), bindparam("center_y"))
-SELECT_NEAREST = (
-    SELECT_SUMMARY_ROWS.where(
-        GRID_POINT.bool_op("<@")(func.circle(CENTER, bindparam("grid_radius"))),
-        build_filter_clause(Location),
-    )
+NEAREST_QUERY = FilteredQuery(
+    SELECT_SUMMARY_ROWS.where(GRID_POINT.bool_op("<@")(func.circle(CENTER, bindparam("radius"))))
     .order_by(GRID_POINT.op("<->")(CENTER))
     .limit(bindparam("candidate_count"))
 )
-SELECT_NEAREST_WITHOUT_SLOW_CHARGERS = SELECT_NEAREST.where(~Location.is_slow_charger)
 
 
 def list_nearest_locations(
     position: Position, radius_meters: int, limit: int, location_filter: LocationFilter
 ) -> list[NearbyLocation]:
     center_x, center_y = project_to_grid(*position).tolist()
-    parameters = build_filter_parameters(location_filter) | {
-        "center_x": center_x,
-        "center_y": center_y,
-        "grid_radius": convert_to_grid_radius(radius_meters, position.lat),
-        "candidate_count": limit + EXTRA_CANDIDATE_COUNT,
-    }
-    statement = (
-        SELECT_NEAREST
-        if location_filter.includes_slow_chargers
-        else SELECT_NEAREST_WITHOUT_SLOW_CHARGERS
+    rows = NEAREST_QUERY.fetch_rows(
+        location_filter,
+        center_x=center_x,
+        center_y=center_y,
+        radius=convert_to_grid_radius(radius_meters, position.lat),
+        candidate_count=limit + EXTRA_CANDIDATE_COUNT,
     )
-    rows = db.session.execute(statement, parameters).all()
     lats, lons = [row.lat for row in rows], [row.lon for row in rows]
     distances = compute_distance_meters(*position, lats, lons).tolist()
     locations = [

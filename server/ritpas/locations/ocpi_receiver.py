@@ -1,6 +1,7 @@
 """The use cases of the OCPI Locations and Tariffs receiver interfaces."""
 
 from dataclasses import dataclass
+from functools import cached_property
 from http import HTTPStatus
 from typing import Any, TypeVar
 from uuid import UUID
@@ -43,15 +44,15 @@ class ObjectPath:
     evse_uid: str = ""
     ocpi_connector_id: str = ""
 
-    @property
+    @cached_property
     def location_id(self) -> UUID:
         return derive_location_id(self.country_code, self.party_id, self.ocpi_location_id)
 
-    @property
+    @cached_property
     def evse_id(self) -> UUID:
         return derive_evse_id(self.location_id, self.evse_uid)
 
-    @property
+    @cached_property
     def connector_id(self) -> UUID:
         return derive_connector_id(self.evse_id, self.ocpi_connector_id)
 

@@ -81,7 +81,11 @@ class OcpiWriter:
 
     @atomic()
     def write_locations(self, locations: Sequence[OcpiLocation]) -> None:
-        location_by_id = {derive_location_id(*item.party, item.id): item for item in locations}
+        # A page can hold two versions of a location; the newest is the last after sorting.
+        location_by_id = {
+            derive_location_id(*item.party, item.id): item
+            for item in sorted(locations, key=OcpiLocation.get_latest_update)
+        }
         rows = [
             self._build_row(location_id, location)
             | build_location_values(location)

@@ -113,7 +113,7 @@ class LocationSummary(ResponseModel):
     city: str | None
     zone_code: str | None
     price: Price | None = Field(
-        description="Of `fuelType` (default euro95), of the cheapest connector, or per hour."
+        description="Of `fuelType` (default euro95), the lowest at `maxKw`, or per hour."
     )
     evse_count: int | None = Field(description="Charge points; each serves one car at a time.")
     available_count: int | None

@@ -3,6 +3,7 @@
 from collections.abc import Collection, Sequence
 from datetime import timedelta
 from functools import cache
+from operator import itemgetter
 from typing import Any
 from uuid import UUID, uuid5
 
@@ -11,7 +12,7 @@ from sqlalchemy import Executable, Text, bindparam, cast, func, literal_column, 
 from sqlalchemy.dialects.postgresql import JSONB, insert
 
 from ritpas.core.database import Base, db
-from ritpas.locations.filters import ANY_STATUS_MASK, FAST_CHARGER_KW
+from ritpas.locations.filters import ANY_STATUS_MASK, FAST_CHARGER_MASK
 
 ID_NAMESPACE = UUID("6f1d0c1e-5b0a-4c59-9a53-7d2f8e41b7c3")
 # A version that is dated in the future stops blocking updates this long after it arrived.
@@ -24,7 +25,7 @@ REFRESH_CONNECTOR_SUMMARIES = text("""
     SET (filter_mask, is_slow_charger, connector_summaries) = (
         SELECT
             CASE WHEN locations.is_published THEN coalesce(bit_or(filter_mask), 0) ELSE 0 END,
-            coalesce(max(kw), 0) < :fast_charger_kw,
+            coalesce(bit_or(filter_mask), 0) & :fast_charger_mask = 0,
             coalesce(jsonb_agg(summary), '[]')
         FROM (
             SELECT
@@ -45,7 +46,7 @@ REFRESH_CONNECTOR_SUMMARIES = text("""
         ) AS summary
     )
     WHERE id = ANY(:location_ids)
-""").bindparams(fast_charger_kw=FAST_CHARGER_KW.value, any_status_mask=ANY_STATUS_MASK)
+""").bindparams(fast_charger_mask=FAST_CHARGER_MASK, any_status_mask=ANY_STATUS_MASK)
 
 
 def derive_id(*key_parts: str, parent_id: UUID = ID_NAMESPACE) -> UUID:
@@ -81,7 +82,7 @@ def upsert_rows(model: type[Base], rows: Sequence[ColumnValues]) -> set[UUID]:
     """
     if not rows:
         return set()
-    row_by_id = {row["id"]: row for row in rows}
+    row_by_id = {row["id"]: row for row in sorted(rows, key=itemgetter("last_updated"))}
     sorted_rows = [row_by_id[row_id] for row_id in sorted(row_by_id)]
     statement = build_upsert_statement(model.__tablename__, tuple(rows[0]))
     parameters = {"rows": to_json(sorted_rows, inf_nan_mode="null").decode()}

@@ -1,31 +1,19 @@
 """What a marker, a list row or a detail shows of a location under a filter."""
 
 from collections.abc import Sequence
-from typing import Any
 
-from sqlalchemy import BigInteger, Row, any_, bindparam
-from sqlalchemy.dialects.postgresql import ARRAY
-
-from ritpas.core.database import db
 from ritpas.locations.enums import FuelType, LocationType
 from ritpas.locations.filters import LocationFilter
 from ritpas.locations.models import ConnectorSummary, Location
 from ritpas.locations.pricing import TariffLookup
 from ritpas.locations.queries import (
-    SELECT_SUMMARY_ROWS,
-    build_filter_clause,
-    build_filter_parameters,
+    LocationRow,
 )
 from ritpas.locations.schemas import LocationSummary, Price
 
 DEFAULT_FUEL_TYPE = FuelType.EURO95
 
-SummaryRow = Row[*tuple[Any, ...]] | Location
-
-SELECT_BY_SERIAL_NUMBER = SELECT_SUMMARY_ROWS.where(
-    Location.serial_number == any_(bindparam("serial_numbers", type_=ARRAY(BigInteger))),
-    build_filter_clause(Location),
-).order_by(Location.serial_number)
+SummaryRow = LocationRow | Location
 
 
 def find_lowest_energy_price(
@@ -66,7 +54,9 @@ def summarize_location(
         availability = {item["evse_uid"]: item["is_available"] for item in compatible_connectors}
         evse_count, available_count = len(availability), sum(availability.values())
         max_kw = max((item["kw"] for item in matching_connectors if item["kw"]), default=None)
-        price = find_lowest_energy_price(matching_connectors, row.time_zone, tariffs)
+        # Power and price are shown together, so both must describe the same connector.
+        fastest_connectors = [item for item in matching_connectors if item["kw"] == max_kw]
+        price = find_lowest_energy_price(fastest_connectors, row.time_zone, tariffs)
     else:
         price = find_imported_price(row, location_filter.fuel_type)
     return LocationSummary(
@@ -93,14 +83,3 @@ def summarize_locations(
     connectors = (connector for row in rows for connector in row.connector_summaries)
     tariffs = TariffLookup({item for connector in connectors for item in connector["tariff_ids"]})
     return [summarize_location(row, location_filter, tariffs) for row in rows]
-
-
-def load_summaries(
-    serial_numbers: list[int], location_filter: LocationFilter
-) -> list[LocationSummary]:
-    """Omit the locations that no longer match `location_filter`."""
-    if not serial_numbers:
-        return []
-    parameters = build_filter_parameters(location_filter) | {"serial_numbers": serial_numbers}
-    rows = db.session.execute(SELECT_BY_SERIAL_NUMBER, parameters).all()
-    return summarize_locations(rows, location_filter)

@@ -11,9 +11,16 @@ from ritpas.locations.cells import MAX_PRECOMPUTED_LEVEL, MIN_CELL_LEVEL
 from ritpas.locations.filters import LocationFilter
 from ritpas.locations.geometry import GRID_LEVEL, BoundingBox, project_to_grid, unproject_from_grid
 from ritpas.locations.models import Location, LocationCell
-from ritpas.locations.queries import GRID_POINT, build_filter_clause, build_filter_parameters
-from ritpas.locations.schemas import Cluster, ViewportResponse
-from ritpas.locations.summaries import load_summaries
+from ritpas.locations.queries import (
+    LOCATIONS_IN_BOXES,
+    SELECT_BY_SERIAL_NUMBER,
+    FilteredQuery,
+    build_box_parameters,
+    build_filter_clause,
+    build_filter_parameters,
+)
+from ritpas.locations.schemas import Cluster, LocationSummary, ViewportResponse
+from ritpas.locations.summaries import summarize_locations
 
 MAX_ITEM_COUNT = 150
 # A phone shows cells of 65 to 130 points. With the partial cells at the edges, at most 7 x 14.
@@ -21,6 +28,9 @@ MAX_SHORT_SIDE_CELL_COUNT = 6
 MAX_LONG_SIDE_CELL_COUNT = 13
 # Cells of about 50 m in the Netherlands. At this level every location is a marker.
 MAX_CELL_LEVEL = 19
+# From this level on (cells of 6 km), a cell with few locations shows them as markers.
+MIN_EXPANSION_LEVEL = 12
+MAX_EXPANDED_LOCATION_COUNT = 4
 COORDINATE_DECIMALS = 6
 
 
@@ -38,7 +48,7 @@ class Cell(NamedTuple):
     location_count: int
     grid_x_sum: int
     grid_y_sum: int
-    # For a precomputed cell, valid only if location_count is 1.
+    # A precomputed cell has one element, which is valid only if location_count is 1.
     serial_numbers: list[int]
     has_one_coordinate: bool
 
@@ -63,7 +73,7 @@ SELECT_PRECOMPUTED_CELLS = (
     .group_by(LocationCell.x, LocationCell.y)
 )
 
-SELECT_LIVE_CELLS = (
+LIVE_CELLS_QUERY = FilteredQuery(
     select(
         (Location.grid_x // bindparam("cell_size", type_=Integer)).label("x"),
         (Location.grid_y // bindparam("cell_size", type_=Integer)).label("y"),
@@ -74,16 +84,14 @@ SELECT_LIVE_CELLS = (
         (func.min(Location.grid_x) == func.max(Location.grid_x))
         & (func.min(Location.grid_y) == func.max(Location.grid_y)),
     )
-    .where(
-        GRID_POINT.bool_op("<@")(
-            func.box(
-                func.point(bindparam("min_grid_x"), bindparam("min_grid_y")),
-                func.point(bindparam("max_grid_x"), bindparam("max_grid_y")),
-            )
-        ),
-        build_filter_clause(Location),
-    )
+    .select_from(LOCATIONS_IN_BOXES)
     .group_by("x", "y")
+)
+MARKERS_QUERY = FilteredQuery(
+    SELECT_BY_SERIAL_NUMBER.where(
+        Location.lon.between(bindparam("min_lon"), bindparam("max_lon")),
+        Location.lat.between(bindparam("min_lat"), bindparam("max_lat")),
+    )
 )
 
 
@@ -103,24 +111,45 @@ def select_cell_range(bbox: BoundingBox) -> CellRange:
     return CellRange(level, min_x // size, min_y // size, max_x // size, max_y // size)
 
 
+def is_expandable(cell: Cell, level: int) -> bool:
+    """Return whether the locations of `cell` are shown as markers, if the reply has room."""
+    max_count = MAX_EXPANDED_LOCATION_COUNT if level >= MIN_EXPANSION_LEVEL else 1
+    return cell.location_count <= max_count or cell.has_one_coordinate or level == MAX_CELL_LEVEL
+
+
+def list_live_cells(cell_ranges: list[CellRange], location_filter: LocationFilter) -> list[Cell]:
+    """Group the rows of the locations table. All ranges have the same level."""
+    if not cell_ranges:
+        return []
+    size = get_cell_size(cell_ranges[0].level)
+    boxes = [
+        (min_x * size, min_y * size, (max_x + 1) * size - 1, (max_y + 1) * size - 1)
+        for _, min_x, min_y, max_x, max_y in cell_ranges
+    ]
+    parameters = build_box_parameters(boxes)
+    rows = LIVE_CELLS_QUERY.fetch_rows(location_filter, cell_size=size, **parameters)
+    return list(map(Cell._make, rows))
+
+
 def list_cells(cell_range: CellRange, location_filter: LocationFilter) -> list[Cell]:
     """Count whole cells, also at the edges, so that a cluster stays the same while the map pans."""
     level, min_x, min_y, max_x, max_y = cell_range
-    parameters = build_filter_parameters(location_filter)
-    if level <= MAX_PRECOMPUTED_LEVEL:
-        x_values = list(range(min_x, max_x + 1))
-        parameters |= {"level": level, "x_values": x_values, "min_y": min_y, "max_y": max_y}
-        return list(map(Cell._make, db.session.execute(SELECT_PRECOMPUTED_CELLS, parameters)))
+    if level > MAX_PRECOMPUTED_LEVEL:
+        return list_live_cells([cell_range], location_filter)
 
-    size = get_cell_size(level)
-    parameters |= {
-        "cell_size": size,
-        "min_grid_x": min_x * size,
-        "min_grid_y": min_y * size,
-        "max_grid_x": (max_x + 1) * size - 1,
-        "max_grid_y": (max_y + 1) * size - 1,
+    parameters = build_filter_parameters(location_filter) | {
+        "level": level,
+        "x_values": list(range(min_x, max_x + 1)),
+        "min_y": min_y,
+        "max_y": max_y,
     }
-    return list(map(Cell._make, db.session.execute(SELECT_LIVE_CELLS, parameters)))
+    cells, live_ranges = [], []
+    for cell in map(Cell._make, db.session.execute(SELECT_PRECOMPUTED_CELLS, parameters)):
+        if cell.location_count > 1 and is_expandable(cell, level):
+            live_ranges.append(CellRange(level, cell.x, cell.y, cell.x, cell.y))
+        else:
+            cells.append(cell)
+    return cells + list_live_cells(live_ranges, location_filter)
 
 
 def partition_cells(cells: Sequence[Cell], level: int) -> tuple[list[int], list[Cell]]:
@@ -128,14 +157,13 @@ def partition_cells(cells: Sequence[Cell], level: int) -> tuple[list[int], list[
     serial_numbers: list[int] = []
     clustered_cells = []
     spare_count = MAX_ITEM_COUNT - len(cells)
-    for cell in sorted(cells, key=lambda cell: cell.location_count):
+    for cell in sorted(cells, key=lambda cell: (cell.location_count, cell.x, cell.y)):
         extra_count = cell.location_count - 1
-        splits_on_zoom = extra_count > 0 and level < MAX_CELL_LEVEL and not cell.has_one_coordinate
-        if splits_on_zoom or extra_count > spare_count:
-            clustered_cells.append(cell)
-        else:
+        if is_expandable(cell, level) and extra_count <= spare_count:
             serial_numbers += cell.serial_numbers
             spare_count -= extra_count
+        else:
+            clustered_cells.append(cell)
     return serial_numbers, clustered_cells
 
 
@@ -154,13 +182,24 @@ def build_cluster(cell: Cell, level: int) -> Cluster:
     )
 
 
+def load_markers(
+    serial_numbers: list[int], bbox: BoundingBox, location_filter: LocationFilter
+) -> list[LocationSummary]:
+    """Apply the filter again, because precomputed cells lag behind the locations."""
+    if not serial_numbers:
+        return []
+    rows = MARKERS_QUERY.fetch_rows(
+        location_filter, serial_numbers=serial_numbers, **bbox._asdict()
+    )
+    return summarize_locations(rows, location_filter)
+
+
 def get_viewport(bbox: BoundingBox, location_filter: LocationFilter) -> ViewportResponse:
     cell_range = select_cell_range(bbox)
     cells = list_cells(cell_range, location_filter)
     serial_numbers, clustered_cells = partition_cells(cells, cell_range.level)
-    markers = load_summaries(serial_numbers, location_filter)
     clusters = [build_cluster(cell, cell_range.level) for cell in clustered_cells]
     return ViewportResponse(
-        locations=[marker for marker in markers if bbox.contains(marker.lat, marker.lon)],
+        locations=load_markers(serial_numbers, bbox, location_filter),
         clusters=[cluster for cluster in clusters if bbox.contains(cluster.lat, cluster.lon)],
     )

@@ -5,17 +5,15 @@ from operator import attrgetter
 import numpy as np
 import shapely
 from shapely.geometry import shape
-from sqlalchemy import func
+from sqlalchemy import bindparam, func
 
-from ritpas.core.database import db
 from ritpas.locations.enums import LocationType
 from ritpas.locations.filters import LocationFilter, list_allowed_types
 from ritpas.locations.geometry import Position, get_meters_per_degree
 from ritpas.locations.models import Location
 from ritpas.locations.queries import (
     SELECT_SUMMARY_ROWS,
-    build_filter_clause,
-    build_filter_parameters,
+    FilteredQuery,
 )
 from ritpas.locations.schemas import LocationSummary, NearbyLocation
 from ritpas.locations.summaries import SummaryRow, summarize_locations
@@ -25,7 +23,20 @@ from ritpas.policies.models import Policy
 ZONE_TOLERANCE_METERS = 75
 MAX_ZONE_COUNT = 20
 
-SELECT_ZONES = SELECT_SUMMARY_ROWS.where(build_filter_clause(Location))
+ZONES_BY_CODE_QUERY = FilteredQuery(
+    SELECT_SUMMARY_ROWS.where(Location.zone_code == bindparam("zone_code"))
+    .order_by(Location.city, Location.name)
+    .limit(MAX_ZONE_COUNT)
+)
+
+ZONE_CIRCLE = func.circle(func.point(Location.lon, Location.lat), Location.zone_radius_degrees)
+POSITION_CIRCLE = func.circle(func.point(bindparam("lon"), bindparam("lat")), bindparam("radius"))
+ZONES_AT_POSITION_QUERY = FilteredQuery(
+    SELECT_SUMMARY_ROWS.add_columns(Location.boundary)
+    .where(Location.zone_radius_degrees.is_not(None), ZONE_CIRCLE.bool_op("&&")(POSITION_CIRCLE))
+    # Of nested zones, the smallest is the most specific.
+    .order_by(Location.zone_radius_degrees)
+)
 
 
 def build_zone_filter(policy: Policy) -> LocationFilter:
@@ -37,12 +48,7 @@ def build_zone_filter(policy: Policy) -> LocationFilter:
 def list_zones_by_code(zone_code: str, policy: Policy) -> list[LocationSummary]:
     """Different municipalities or countries can use the same code."""
     zone_filter = build_zone_filter(policy)
-    statement = (
-        SELECT_ZONES.where(Location.zone_code == zone_code)
-        .order_by(Location.city, Location.name)
-        .limit(MAX_ZONE_COUNT)
-    )
-    rows = db.session.execute(statement, build_filter_parameters(zone_filter)).all()
+    rows = ZONES_BY_CODE_QUERY.fetch_rows(zone_filter, zone_code=zone_code)
     return summarize_locations(rows, zone_filter)
 
 
@@ -62,17 +68,9 @@ def compute_zone_distance_meters(zone: SummaryRow, position: Position) -> int:
 def list_zones_at_position(position: Position, policy: Policy) -> list[NearbyLocation]:
     zone_filter = build_zone_filter(policy)
     tolerance_degrees = ZONE_TOLERANCE_METERS / min(get_meters_per_degree(position.lat))
-    zone_circle = func.circle(func.point(Location.lon, Location.lat), Location.zone_radius_degrees)
-    position_circle = func.circle(func.point(position.lon, position.lat), tolerance_degrees)
-    statement = (
-        SELECT_ZONES.add_columns(Location.boundary)
-        .where(
-            Location.zone_radius_degrees.is_not(None), zone_circle.bool_op("&&")(position_circle)
-        )
-        # Of nested zones, the smallest is the most specific.
-        .order_by(Location.zone_radius_degrees)
+    rows = ZONES_AT_POSITION_QUERY.fetch_rows(
+        zone_filter, lat=position.lat, lon=position.lon, radius=tolerance_degrees
     )
-    rows = db.session.execute(statement, build_filter_parameters(zone_filter)).all()
     zones = [
         NearbyLocation(**vars(summary), distance_meters=distance)
         for row, summary in zip(rows, summarize_locations(rows, zone_filter), strict=True)

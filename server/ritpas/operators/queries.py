@@ -1,10 +1,19 @@
 from collections.abc import Iterable
 
-from sqlalchemy import select
+from sqlalchemy import any_, bindparam, select
 
 from ritpas.core.crypto import hash_token
 from ritpas.core.database import db
 from ritpas.operators.models import Operator, OperatorParty
+
+# Every inbound request runs these two, so they are built once.
+SELECT_OPERATOR_BY_TOKEN = select(Operator).where(
+    (Operator.inbound_token_hash == any_(bindparam("token_hashes")))
+    | (Operator.pending_token_hash == any_(bindparam("token_hashes")))
+)
+SELECT_PARTY_OWNER = select(OperatorParty.operator_id).filter_by(
+    country_code=bindparam("country_code"), party_id=bindparam("party_id")
+)
 
 
 def list_registered_operators() -> list[Operator]:
@@ -18,14 +27,12 @@ def find_operator_by_name(name: str) -> Operator | None:
 
 def find_operator_by_token(candidate_tokens: Iterable[str]) -> Operator | None:
     token_hashes = [hash_token(token) for token in candidate_tokens]
-    is_current_token = Operator.inbound_token_hash.in_(token_hashes)
-    is_pending_token = Operator.pending_token_hash.in_(token_hashes)
-    return db.session.scalar(select(Operator).where(is_current_token | is_pending_token))
+    return db.session.scalar(SELECT_OPERATOR_BY_TOKEN, {"token_hashes": token_hashes})
 
 
 def has_party(operator: Operator, country_code: str, party_id: str) -> bool:
-    party = db.session.get(OperatorParty, (country_code.upper(), party_id.upper()))
-    return party is not None and party.operator_id == operator.id
+    party_key = {"country_code": country_code.upper(), "party_id": party_id.upper()}
+    return db.session.scalar(SELECT_PARTY_OWNER, party_key) == operator.id
 
 
 def list_party_keys(operator: Operator) -> set[tuple[str, str]]:

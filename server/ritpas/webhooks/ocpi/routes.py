@@ -6,6 +6,7 @@ import structlog
 from apiflask import APIBlueprint
 from flask import Response, request
 from pydantic import ValidationError
+from sqlalchemy.exc import DataError
 from werkzeug.exceptions import HTTPException
 
 from ritpas.core.errors import ApiError
@@ -58,6 +59,8 @@ def convert_to_ocpi_error(error: Exception) -> OcpiError:
             return error
         case ValidationError():
             return OcpiError(OcpiStatus.INVALID_PARAMETERS, describe_validation_error(error))
+        case DataError():
+            return OcpiError(OcpiStatus.INVALID_PARAMETERS, "a value is out of the storable range")
         case ApiError():
             return OcpiError(OcpiStatus.CLIENT_ERROR, error.message, error.status)
         case HTTPException(code=int(http_status)):
