@@ -1,5 +1,6 @@
 // `npm run dev`: the server with its simulators, Metro and the browser preview.
-import { createStack, waitUntilAvailable } from './stack/createStack.mjs';
+import { waitUntilAvailable } from './stack/availability.mjs';
+import { createStack } from './stack/createStack.mjs';
 import { createStackEnv, DEV_PORTS } from './stack/environment.mjs';
 import { VITE_CONFIG_FILE } from './stack/paths.mjs';
 import { checkPortsAreFree } from './stack/prerequisites.mjs';

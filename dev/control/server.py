@@ -6,11 +6,12 @@ It is a separate loopback process, so the API under test has no such routes.
 from typing import Any
 from uuid import UUID, uuid4
 
-from flask import Flask, request
+from flask import Flask, Response, request
 
 from ritpas.accounts.auth_sessions import create_auth_session
 from ritpas.accounts.models import Locale, Role, User
 from ritpas.accounts.passwords import hash_password
+from ritpas.claims.images import decode_image, encode_jpeg
 from ritpas.cli import app as ritpas_app
 from ritpas.core.database import atomic, db, lock_row
 from ritpas.memberships import companies
@@ -77,6 +78,11 @@ def set_user_policy(user_id: UUID) -> JsonObject:
         lock_row(db.session.get_one(User, user_id))
         set_policy(user_id, policy)
     return {}
+
+
+@app.post("/jpeg")
+def convert_to_jpeg() -> Response:
+    return Response(encode_jpeg(decode_image(request.get_data())), mimetype="image/jpeg")
 
 
 @app.post("/cli")

@@ -1,27 +1,14 @@
 import { execFile } from 'node:child_process';
 import { mkdir, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { GEODATA_DIRECTORY } from '../geodata/cache.mjs';
+import { waitUntilAvailable } from './availability.mjs';
 import { SERVER_DIRECTORY } from './paths.mjs';
 import { findPython } from './prerequisites.mjs';
 import { createProcessGroup } from './processGroup.mjs';
 
 const DATABASE_SCRIPT = path.join(import.meta.dirname, 'database.py');
-const HEALTH_POLL_INTERVAL_MS = 200;
-
-export async function waitUntilAvailable(url, signal) {
-  const isAvailable = () =>
-    fetch(url, { signal }).then(
-      response => response.ok,
-      () => false,
-    );
-  while (!(await isAvailable())) {
-    signal.throwIfAborted();
-    await sleep(HEALTH_POLL_INTERVAL_MS);
-  }
-}
 
 /** The database, API, worker, beat, simulators and control server that `env` describes. */
 export function createStack({ env, output }) {
@@ -105,7 +92,9 @@ export function createStack({ env, output }) {
     async start() {
       const isEmpty = (await runDatabaseCommand('prepare')) === 'empty';
       if (isEmpty) {
-        output.write('Creating and seeding the database.\n');
+        output.write(
+          'Creating the database and seeding about 25,000 locations.\n',
+        );
         await removeState();
       }
       await mkdir(env.SIMULATORS_STATE_DIRECTORY, { recursive: true });

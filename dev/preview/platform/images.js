@@ -1,11 +1,19 @@
+/** A phone's picker returns a HEIC photo as JPEG, and Chromium cannot decode HEIC. */
+async function createPhoto(file) {
+  if (!/\.hei[cf]$/i.test(file.name)) {
+    return { uri: URL.createObjectURL(file) };
+  }
+  const response = await fetch('/control/jpeg', { method: 'POST', body: file });
+  return { uri: URL.createObjectURL(await response.blob()) };
+}
+
 function selectImageFile(attributes) {
   const input = document.createElement('input');
   Object.entries({ type: 'file', accept: 'image/*', ...attributes }).forEach(
     ([name, value]) => input.setAttribute(name, value),
   );
   return new Promise(resolve => {
-    input.onchange = () =>
-      resolve({ uri: URL.createObjectURL(input.files[0]) });
+    input.onchange = () => resolve(createPhoto(input.files[0]));
     input.oncancel = () => resolve(null);
     input.click();
   });

@@ -12,9 +12,13 @@ function escapeHtml(text) {
 }
 
 function renderLink({ link, isSignInLink }, previewUrl) {
-  const [href, label] = isSignInLink
-    ? [`${previewUrl}/?${new URLSearchParams({ link })}`, 'Open in the preview']
-    : [link, 'Open the link'];
+  const [href, label] =
+    isSignInLink && previewUrl
+      ? [
+          `${previewUrl}/?${new URLSearchParams({ link })}`,
+          'Open in the preview',
+        ]
+      : [link, 'Open the link'];
   return `<a href="${escapeHtml(href)}">${label}</a>`;
 }
 

@@ -86,11 +86,9 @@ export function createBackend(locale) {
     async getSeededUser(accountKey) {
       const accountsFile = path.join(DEV_DIRECTORY, 'accounts.json');
       const account = JSON.parse(readFileSync(accountsFile))[accountKey];
-      return {
-        ...account,
-        isSeeded: true,
-        ...(await controls.signIn(account)),
-      };
+      const { api, tokens } = await controls.signIn(account);
+      await api.post('/charge-token/prompt-shown');
+      return { ...account, api, tokens, isSeeded: true };
     },
 
     setPolicy: (user, policy) => controls.setPolicy(user, buildPolicy(policy)),
