@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { isRefusal } from '../api/errors';
 import { useGetTransactionQuery } from '../api/generated/api';
 import { selectListedTransaction } from '../api/transactionsApi';
 
@@ -10,5 +11,8 @@ export default function useTransaction(transactionId) {
       ? undefined
       : selectListedTransaction(state, transactionId),
   );
-  return { ...query, currentData: listedTransaction ?? query.currentData };
+  const currentData = isRefusal(query.error)
+    ? undefined
+    : (listedTransaction ?? query.currentData);
+  return { ...query, currentData };
 }

@@ -28,6 +28,9 @@ export default function useTransactionTexts(transaction) {
     if (declineReason) {
       return t(`declineReasons.${declineReason}.summary`);
     }
+    if (claimCategory) {
+      return t('sources.expense');
+    }
     if (kwh !== null) {
       return t('quantities.kwh', { value: formatNumber(kwh, 1, 1) });
     }

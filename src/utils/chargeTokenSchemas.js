@@ -41,5 +41,5 @@ export const activationSchema = object({
 /** A replacement goes where the current token went, unless the user changes that. */
 export const getDeliveryDefaults = ({ addressKind, deliveryAddress } = {}) => ({
   addressKind: addressKind ?? 'company',
-  homeAddress: addressKind === 'home' ? deliveryAddress : EMPTY_ADDRESS,
+  homeAddress: (addressKind === 'home' && deliveryAddress) || EMPTY_ADDRESS,
 });

@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
     gap: 16,
     marginBottom: -12,
   },
-  chip: { flexGrow: 1, minWidth: '21%', paddingHorizontal: 8 },
+  chip: { flexGrow: 1, flexBasis: '21%', paddingHorizontal: 4 },
 });

@@ -3,6 +3,7 @@ import useBudget from '../../hooks/useBudget';
 import useFormatters from '../../hooks/useFormatters';
 import Card from '../common/Card';
 import ValueRow from '../common/ValueRow';
+import BudgetLeftRow from './BudgetLeftRow';
 import TransactionStatusBadge from './TransactionStatusBadge';
 
 export default function TransactionFacts({ transaction }) {
@@ -46,16 +47,7 @@ export default function TransactionFacts({ transaction }) {
           value={formatMonth(budgetMonth)}
         />
       )}
-      {budget?.periodStart === budgetMonth && (
-        <ValueRow
-          label={t(`facts.budgetLeft.${service}`)}
-          value={
-            budget.availableCents > 0
-              ? formatEuroCents(budget.availableCents)
-              : t('common:budget.usedUp')
-          }
-        />
-      )}
+      {budget?.periodStart === budgetMonth && <BudgetLeftRow budget={budget} />}
     </Card>
   );
 }

@@ -40,7 +40,7 @@ export default function CardScreen() {
         {card => (
           <>
             <PaymentCard card={card} />
-            <StaleNotice query={cardQuery} />
+            <StaleNotice query={cardQuery} message={t('card:card.offline')} />
             <WalletAction card={card} wallet={wallet} />
             <BlockCardSwitch card={card} />
             <ChargeTokenSection query={tokenQuery} />

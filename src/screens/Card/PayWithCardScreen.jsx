@@ -5,12 +5,15 @@ import PaymentCard, {
   HEADER_OVERLAP,
   PaymentCardSkeleton,
 } from '../../components/card/PaymentCard';
+import PaymentFooter from '../../components/card/PaymentFooter';
 import PaymentGuide from '../../components/card/PaymentGuide';
 import ListSkeleton from '../../components/common/ListSkeleton';
 import QueryState from '../../components/common/QueryState';
 import NavyHeader from '../../components/layout/NavyHeader';
 import ScrollScreen from '../../components/layout/ScrollScreen';
 import TopBar from '../../components/layout/TopBar';
+import { SERVICE_BY_LOCATION_TYPE } from '../../config/services';
+import useBudget from '../../hooks/useBudget';
 import useMapFilters from '../../hooks/useMapFilters';
 import useNewCardPayment from '../../hooks/useNewCardPayment';
 import usePlatform from '../../hooks/usePlatform';
@@ -25,6 +28,9 @@ export default function PayWithCardScreen({ navigation, route }) {
     locationId: route.params.locationId,
     ...activeFilters,
   });
+  const budget = useBudget(
+    SERVICE_BY_LOCATION_TYPE[locationQuery.currentData?.type],
+  );
   const payment = useNewCardPayment();
   const hasFailed = cardQuery.isError && !cardQuery.currentData;
 
@@ -42,6 +48,11 @@ export default function PayWithCardScreen({ navigation, route }) {
 
   return (
     <ScrollScreen
+      footer={
+        cardQuery.currentData && (
+          <PaymentFooter card={cardQuery.currentData} budget={budget} />
+        )
+      }
       header={
         <NavyHeader
           overlap={hasFailed ? 0 : HEADER_OVERLAP}
@@ -59,7 +70,7 @@ export default function PayWithCardScreen({ navigation, route }) {
               query={locationQuery}
               skeleton={<ListSkeleton rowCount={2} />}
             >
-              {location => <PaymentGuide card={card} location={location} />}
+              {location => <PaymentGuide location={location} budget={budget} />}
             </QueryState>
           </>
         )}

@@ -63,7 +63,10 @@ export default function TransactionsScreen() {
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
         refreshControl={<PullToRefresh isOnHeader onRefresh={refreshList} />}
-        contentContainerStyle={{ paddingBottom: bottomInset + 12 }}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: bottomInset + 12 },
+        ]}
         ListHeaderComponent={
           <>
             <SpendingHeader
@@ -108,6 +111,7 @@ export default function TransactionsScreen() {
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
   block: { marginTop: 14, marginHorizontal: SIZE.screenPadding },
   filter: { marginTop: 8, marginBottom: -6 },
 });

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { SIZE } from '../../config/theme';
+import useIsOnline from '../../hooks/useIsOnline';
+import useWallet from '../../hooks/useWallet';
+import AppText from '../common/AppText';
+import Button from '../common/Button';
+import Notice from '../common/Notice';
+import OfflineNotice from '../common/OfflineNotice';
+import BlockCardSwitch from './BlockCardSwitch';
+import WalletAction from './WalletAction';
+
+function WaitingForPayment() {
+  const { t } = useTranslation('card');
+  const { colors } = useTheme();
+
+  return useIsOnline() ? (
+    <View style={styles.waiting}>
+      <ActivityIndicator aria-hidden color={colors.primary} />
+      <AppText variant="bodyStrong" color="primary" style={styles.waitingText}>
+        {t('pay.waiting')}
+      </AppText>
+    </View>
+  ) : (
+    <OfflineNotice message={t('pay.offline')} />
+  );
+}
+
+/** The first obstacle to a payment with its remedy, or else the wait for that payment. */
+export default function PaymentFooter({ card, budget }) {
+  const { t } = useTranslation('card');
+  const navigation = useNavigation();
+  const wallet = useWallet(card);
+
+  if (budget?.availableCents <= 0) {
+    return (
+      <>
+        <Notice tone="error" message={t('errors:budget_exhausted')} />
+        <Button
+          variant="tonal"
+          label={t('transactions:declineActions.openPolicy.label')}
+          onPress={() => navigation.navigate('MyPolicy')}
+        />
+      </>
+    );
+  }
+  if (card.status === 'blocked') {
+    return (
+      <>
+        <OfflineNotice />
+        <BlockCardSwitch card={card} />
+      </>
+    );
+  }
+  if (wallet.status === 'present') {
+    return <WaitingForPayment />;
+  }
+  return (
+    <>
+      <OfflineNotice />
+      {wallet.status === 'absent' && (
+        <AppText variant="caption" color="onSurfaceVariant" align="center">
+          {t('pay.addToWalletFirst')}
+        </AppText>
+      )}
+      <WalletAction card={card} wallet={wallet} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  waiting: {
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 10,
+  },
+  waitingText: { flexShrink: 1 },
+});
