@@ -1,4 +1,3 @@
-import { API_URL, SENTRY_DSN } from '@env';
 import MapView, { Marker, Polygon, Polyline } from 'react-native-maps';
 import { io } from 'socket.io-client';
 import { createConfig } from './config';
@@ -17,13 +16,9 @@ import { permissions } from './permissions';
 import { secureStorage } from './secureStorage';
 import { wallet } from './wallet';
 
-/** Builds the platform object that App receives on a phone. Throws if API_URL is invalid. */
-export function createNativePlatform() {
-  const config = createConfig({
-    apiUrl: API_URL,
-    sentryDsn: SENTRY_DSN,
-    isRelease: !__DEV__,
-  });
+/** Builds the platform object that App receives on a phone. Throws if `apiUrl` is missing or invalid. */
+export function createNativePlatform({ apiUrl, sentryDsn }) {
+  const config = createConfig({ apiUrl, sentryDsn, isRelease: !__DEV__ });
 
   return {
     config,

@@ -19,18 +19,19 @@ function mergeIntoOpenSessions(items, session) {
   return mergedItems.filter(item => item.endedAt === null);
 }
 
+export const updateSessionQuery = session =>
+  api.util.updateQueryData(
+    'getSession',
+    { sessionId: session.id },
+    cachedSession => pickLatestRevision(cachedSession, session),
+  );
+
 /** Writes a pushed or returned Session into the cached queries. */
 export const cacheSession = session => (dispatch, getState) => {
   const openSessions = selectOpenSessionsQuery(getState()).data?.items;
   const knownSession = openSessions?.find(item => item.id === session.id);
 
-  dispatch(
-    api.util.updateQueryData(
-      'getSession',
-      { sessionId: session.id },
-      cachedSession => pickLatestRevision(cachedSession, session),
-    ),
-  );
+  dispatch(updateSessionQuery(session));
   dispatch(
     api.util.updateQueryData('listSessions', OPEN_SESSIONS_ARG, list => {
       list.items = mergeIntoOpenSessions(list.items, session);

@@ -7,7 +7,7 @@ import {
 import {
   distanceReminderShown,
   selectRemindedSessionId,
-} from '../store/slices/parkingReminderSlice';
+} from '../store/slices/sessionAlertsSlice';
 import { getLocationDistanceMeters } from '../utils/mapGeometry';
 import useCurrentUser from './useCurrentUser';
 import useIsAppActive from './useIsAppActive';

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   buildParkingNotification,
@@ -15,21 +15,23 @@ const LEAD_TIME_MS = 10 * 60 * 1000;
 export default function useEndTimeReminder(session) {
   const { notifications, crashReporter } = usePlatform();
   const { language } = useTranslation().i18n;
+  const isKnown = session !== undefined;
 
-  useEffect(() => {
-    if (session === undefined) {
-      return;
-    }
+  const updateNotification = useEffectEvent(() => {
     const timestamp = session?.endsAt
       ? Date.parse(session.endsAt) - LEAD_TIME_MS
       : 0;
-    const update =
-      timestamp > Date.now()
-        ? notifications.scheduleNotification({
-            ...buildParkingNotification('endTime', session),
-            timestamp,
-          })
-        : notifications.cancelNotification(getParkingNotificationId('endTime'));
-    update.catch(crashReporter.captureException);
-  }, [session, language, notifications, crashReporter]);
+    return timestamp > Date.now()
+      ? notifications.scheduleNotification({
+          ...buildParkingNotification('endTime', session),
+          timestamp,
+        })
+      : notifications.cancelNotification(getParkingNotificationId('endTime'));
+  });
+
+  useEffect(() => {
+    if (isKnown) {
+      updateNotification().catch(crashReporter.captureException);
+    }
+  }, [isKnown, session?.id, session?.endsAt, language, crashReporter]);
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useDispatch } from 'react-redux';
-import { failedStartSeen } from '../store/slices/parkingReminderSlice';
+import { failedStartSeen } from '../store/slices/sessionAlertsSlice';
 import useIsScreenActive from './useIsScreenActive';
 import usePlatform from './usePlatform';
 

@@ -1,10 +1,10 @@
-import { getCommandDeadline, getSessionStatus } from '../utils/sessionStatus';
+import { getStateDeadline, getSessionStatus } from '../utils/sessionStatus';
 import useIsPastDeadline from './useIsPastDeadline';
 
-/** The session's status, including the app's own timeout of a pending start or stop. */
+/** The session's status, which also changes at a timeout or the end time while the server is silent. */
 export default function useSessionStatus(session) {
   return getSessionStatus(
     session,
-    useIsPastDeadline(getCommandDeadline(session)),
+    useIsPastDeadline(getStateDeadline(session)),
   );
 }

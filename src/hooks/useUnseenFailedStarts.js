@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 import { useListSessionsQuery } from '../api/generated/api';
 import { RECENT_SESSIONS_ARG } from '../api/sessionsApi';
-import { selectSeenFailureIdByType } from '../store/slices/parkingReminderSlice';
+import { selectSeenFailureIdByType } from '../store/slices/sessionAlertsSlice';
 import { findLatestFailedStarts } from '../utils/sessionStatus';
 
 /** Returns the starts that failed while the driver was not looking at the session. */

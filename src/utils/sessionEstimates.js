@@ -1,11 +1,12 @@
 const SECONDS_PER_QUARTER_HOUR = 900;
 
-/** Parking ends at the first stop request; charging ends when the operator says so. */
+/** Parking ends at the first stop request or its end time; charging ends when the operator says so. */
 export function getElapsedSeconds(session, nowMs) {
   const endTime =
     session.endedAt ??
     (session.type === 'park' ? session.stopRequestedAt : null);
-  const endMs = endTime ? Date.parse(endTime) : nowMs;
+  const latestEndMs = session.endsAt ? Date.parse(session.endsAt) : Infinity;
+  const endMs = endTime ? Date.parse(endTime) : Math.min(nowMs, latestEndMs);
   return Math.max(0, (endMs - Date.parse(session.startedAt)) / 1000);
 }
 

@@ -1,23 +1,31 @@
 const COMMAND_TIMEOUT_MS = 60000;
 const FAILED_START_VISIBILITY_MS = 12 * 3600 * 1000;
 
-/** Returns when a pending start or stop counts as failed, or null if no command is pending. */
-export function getCommandDeadline({ state, stateChangedAt }) {
-  const isPending = state === 'starting' || state === 'stopping';
-  return isPending ? Date.parse(stateChangedAt) + COMMAND_TIMEOUT_MS : null;
+const OVERDUE_STATUS_BY_STATE = {
+  starting: 'startFailed',
+  active: 'stopping',
+  stopping: 'stopFailed',
+};
+
+/** Returns when the state lapses even without a message from the server, or null if it does not. */
+export function getStateDeadline({ state, stateChangedAt, endsAt }) {
+  if (state === 'starting' || state === 'stopping') {
+    return Date.parse(stateChangedAt) + COMMAND_TIMEOUT_MS;
+  }
+  return state === 'active' && endsAt ? Date.parse(endsAt) : null;
 }
 
 /**
- * Returns the status to display. `hasTimedOut` fails a pending command while the server is silent.
+ * Returns the status to display. `isOverdue` says that the deadline of the state has passed.
  *
  * @returns {'starting'|'active'|'stopping'|'ended'|'startFailed'|'stopFailed'|'cancelled'}
  */
 export function getSessionStatus(
   { state, failedCommand, failureReason },
-  hasTimedOut = false,
+  isOverdue = false,
 ) {
-  if (hasTimedOut) {
-    return state === 'starting' ? 'startFailed' : 'stopFailed';
+  if (isOverdue) {
+    return OVERDUE_STATUS_BY_STATE[state];
   }
   if (state !== 'failed') {
     return state;

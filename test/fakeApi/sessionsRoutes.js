@@ -1,6 +1,10 @@
+import { getLocationDistanceMeters } from '../../src/utils/mapGeometry';
 import { createId } from './createId';
 import { FakeApiError } from './FakeApiError';
+import { serializeLocationSummary } from './mapRoutes';
 import { addTransaction } from './transactionsRoutes';
+
+const NEARBY_ZONE_METERS = 75;
 
 const getTimestamp = () => new Date().toISOString();
 
@@ -12,8 +16,7 @@ export const createState = () => ({
 });
 
 export function createSession(location, overrides) {
-  const { id, name, address, city, countryCode, lat, lon, zoneCode, boundary } =
-    location;
+  const { id, name, address, city, lat, lon, zoneCode, boundary } = location;
   const isParking = location.type === 'park_zone';
   const connector =
     location.connectors.find(item => item.id === overrides?.connectorId) ??
@@ -34,19 +37,11 @@ export function createSession(location, overrides) {
     endsAt: null,
     endedAt: null,
     locationId: id,
-    location: {
-      name,
-      address,
-      city,
-      countryCode,
-      lat,
-      lon,
-      zoneCode,
-      boundary,
-    },
+    location: { id, name, address, city, lat, lon, zoneCode, boundary },
     connectorId: connector?.id ?? null,
     connector: connector
       ? {
+          id: connector.id,
           type: connector.type,
           kw: connector.kw,
           evseNumber: connector.evseNumber,
@@ -163,6 +158,22 @@ export const handlers = {
 
   setSessionEndTime: request =>
     updateSession(request, findSession(request), request.body),
+
+  listZonesByCode: ({ state, query }) => ({
+    items: state.locations
+      .filter(({ zoneCode }) => zoneCode === query.code)
+      .map(zone => serializeLocationSummary(zone)),
+  }),
+
+  listZonesAtPosition: ({ state, query }) => ({
+    items: state.locations
+      .filter(({ type }) => type === 'park_zone')
+      .map(zone => ({
+        ...serializeLocationSummary(zone),
+        distanceMeters: Math.round(getLocationDistanceMeters(query, zone)),
+      }))
+      .filter(({ distanceMeters }) => distanceMeters <= NEARBY_ZONE_METERS),
+  }),
 
   listLicensePlates: ({ state }) => ({ items: state.licensePlates }),
 

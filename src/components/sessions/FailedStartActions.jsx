@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { isRefusal } from '../../api/errors';
+import useErrorMessage from '../../hooks/useErrorMessage';
 import useStartSession from '../../hooks/useStartSession';
 import Button from '../common/Button';
-import ErrorNotice from '../common/ErrorNotice';
-import Notice from '../common/Notice';
 import SubmitButton from '../common/SubmitButton';
+import FooterNotice from './FooterNotice';
 
 const MESSAGE_KEY_BY_REASON = {
   connector_occupied: 'errors:connector_occupied',
@@ -12,14 +13,10 @@ const MESSAGE_KEY_BY_REASON = {
   not_supported: 'errors:remote_start_unsupported',
 };
 
-/** A session without a `failureReason` failed by the app's own timeout. */
-const getMessageKey = ({ type, failureReason }) =>
-  MESSAGE_KEY_BY_REASON[failureReason] ??
-  `${type}.failures.${failureReason ?? 'unconfirmed'}`;
-
 export default function FailedStartActions({ session }) {
   const { t } = useTranslation('sessions');
   const navigation = useNavigation();
+  const getErrorMessage = useErrorMessage();
   const { startSession, isStarting, error } = useStartSession();
   const {
     type,
@@ -32,6 +29,15 @@ export default function FailedStartActions({ session }) {
 
   const openLocation = () =>
     navigation.replace('LocationDetail', { locationId });
+
+  function getMessage() {
+    if (isRefusal(error)) {
+      return getErrorMessage(error);
+    }
+    // Neither an unanswered retry nor the app's own timeout has a reason from the server.
+    const reason = (!error && session.failureReason) || 'unconfirmed';
+    return t(MESSAGE_KEY_BY_REASON[reason] ?? `${type}.failures.${reason}`);
+  }
 
   function retryStart() {
     if (type === 'charge') {
@@ -51,16 +57,7 @@ export default function FailedStartActions({ session }) {
 
   return (
     <>
-      {error?.status ? (
-        <ErrorNotice error={error} />
-      ) : (
-        <Notice
-          tone="error"
-          message={t(
-            error ? `${type}.failures.unconfirmed` : getMessageKey(session),
-          )}
-        />
-      )}
+      <FooterNotice tone="error" message={getMessage()} />
       <SubmitButton
         icon="refresh"
         label={t('common:actions.retry')}

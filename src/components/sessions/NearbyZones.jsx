@@ -36,7 +36,17 @@ export default function NearbyZones() {
   }
 
   return (
-    <QueryState query={query} skeleton={<ListSkeleton rowCount={2} />}>
+    <QueryState
+      query={query}
+      skeleton={
+        <>
+          <SectionTitle
+            title={t(position ? 'zones.nearby' : 'zones.locating')}
+          />
+          <ListSkeleton rowCount={2} />
+        </>
+      }
+    >
       {({ items }) =>
         items.length > 0 ? (
           <>

@@ -4,26 +4,26 @@ import { StyleSheet, View } from 'react-native';
 import useIsOnline from '../../hooks/useIsOnline';
 import useStopSession from '../../hooks/useStopSession';
 import Button from '../common/Button';
-import Notice from '../common/Notice';
-import OfflineNotice from '../common/OfflineNotice';
 import EndTimeSheet from './EndTimeSheet';
+import FooterNotice from './FooterNotice';
 
 function StopNotice({ type, status, hasRequestFailed }) {
   const { t } = useTranslation('sessions');
   const isOnline = useIsOnline();
 
   if (status === 'stopFailed') {
-    return <Notice tone="error" message={t(`${type}.failures.stop`)} />;
+    return <FooterNotice tone="error" message={t(`${type}.failures.stop`)} />;
   }
   if (!isOnline) {
     return (
-      <OfflineNotice
+      <FooterNotice
+        icon="cloud-off-outline"
         message={t(status === 'active' ? 'offline.running' : 'offline.pending')}
       />
     );
   }
   if (hasRequestFailed && status !== 'stopping') {
-    return <Notice tone="error" message={t('stopRequestFailed')} />;
+    return <FooterNotice tone="error" message={t('stopRequestFailed')} />;
   }
   return null;
 }
@@ -35,6 +35,8 @@ export default function OpenSessionActions({ session, status }) {
   const { stopSession, isStopping, error } = useStopSession(session.id);
   const [isEndTimeSheetVisible, setIsEndTimeSheetVisible] = useState(false);
   const canChangeEndTime = session.type === 'park' && status === 'active';
+  const isAwaitingOperator =
+    status === 'stopping' && session.state === 'stopping';
 
   const stopButtonProps = {
     starting: { variant: 'tonal', label: t('common:actions.cancel') },
@@ -69,7 +71,7 @@ export default function OpenSessionActions({ session, status }) {
         <Button
           {...stopButtonProps}
           disabled={!isOnline}
-          isLoading={isStopping || status === 'stopping'}
+          isLoading={isStopping || isAwaitingOperator}
           onPress={stopSession}
           style={styles.primaryButton}
         />

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SERVICE_ICONS } from '../../config/services';
-import { RADIUS } from '../../config/theme';
 import useIsOnline from '../../hooks/useIsOnline';
-import { SESSION_BAR_HEIGHT } from '../../hooks/useSessionBarInset';
+import { SESSION_BAR_ROW_HEIGHT } from '../../hooks/useSessionBarInset';
 import useSessionStatus from '../../hooks/useSessionStatus';
 import useStopSession from '../../hooks/useStopSession';
 import useThemedStyles from '../../hooks/useThemedStyles';
@@ -15,7 +14,7 @@ import Icon from '../common/Icon';
 import Touchable from '../common/Touchable';
 import SessionBarTexts from './SessionBarTexts';
 
-export default function SessionBarRow({ session }) {
+export default function SessionBarRow({ session, hasDivider }) {
   const { t } = useTranslation('sessions');
   const styles = useThemedStyles(createStyles);
   const { colors } = useTheme();
@@ -34,7 +33,13 @@ export default function SessionBarRow({ session }) {
   }
 
   return (
-    <View style={[styles.row, hasFailed && styles.failedRow]}>
+    <View
+      style={[
+        styles.row,
+        hasDivider && styles.dividedRow,
+        hasFailed && styles.failedRow,
+      ]}
+    >
       <Touchable
         accessibilityHint={t('viewSession')}
         onPress={openSession}
@@ -71,16 +76,15 @@ export default function SessionBarRow({ session }) {
   );
 }
 
-const createStyles = ({ shadows, tones }) =>
+const createStyles = ({ colors, tones }) =>
   StyleSheet.create({
     row: {
-      height: SESSION_BAR_HEIGHT,
+      height: SESSION_BAR_ROW_HEIGHT,
       flexDirection: 'row',
       alignItems: 'center',
-      borderRadius: RADIUS.card,
       backgroundColor: tones.primary.solid,
-      boxShadow: shadows.floating,
     },
+    dividedRow: { borderTopWidth: 1, borderTopColor: colors.headerTrack },
     failedRow: { backgroundColor: tones.error.solid },
     summary: {
       flex: 1,

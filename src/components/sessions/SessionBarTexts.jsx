@@ -36,6 +36,10 @@ export default function SessionBarTexts({ session, status }) {
   const { formatNumber } = useFormatters();
   const { type, kwh, location } = session;
   const isActive = status === 'active';
+  const locationName =
+    type === 'park'
+      ? t('map:zoneTitle', { zoneCode: location.zoneCode })
+      : (location?.name ?? t('unlistedCharger'));
   const activeTitle = joinTexts([
     t(`${type}.title`),
     location?.zoneCode && t('bar.zone', { zoneCode: location.zoneCode }),
@@ -52,11 +56,7 @@ export default function SessionBarTexts({ session, status }) {
         color={isFailedStatus(status) ? 'onSolid' : 'onHeaderVariant'}
         {...LINE_PROPS}
       >
-        {isActive ? (
-          <RunningSummary session={session} />
-        ) : (
-          (location?.name ?? t('unlistedCharger'))
-        )}
+        {isActive ? <RunningSummary session={session} /> : locationName}
       </AppText>
     </View>
   );

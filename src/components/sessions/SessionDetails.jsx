@@ -3,7 +3,7 @@ import { SERVICE_ICONS } from '../../config/services';
 import useBudget from '../../hooks/useBudget';
 import useConnectorTexts from '../../hooks/useConnectorTexts';
 import useFormatters from '../../hooks/useFormatters';
-import useNow from '../../hooks/useNow';
+import useClockValue from '../../hooks/useClockValue';
 import { joinTexts } from '../../utils/locationTexts';
 import { projectBudget } from '../../utils/sessionEstimates';
 import { isRunningStatus } from '../../utils/sessionStatus';
@@ -39,10 +39,8 @@ function ZoneRow({ session }) {
 
   return (
     <ListRow
-      icon={SERVICE_ICONS.park}
-      tone="park"
       title={t('map:zoneTitle', { zoneCode: location.zoneCode })}
-      subtitle={location.city ?? location.name}
+      subtitle={joinTexts([location.name, location.city], ', ')}
       badge={
         <LicensePlate
           plate={{ licensePlate, countryCode: licensePlateCountryCode }}
@@ -54,7 +52,9 @@ function ZoneRow({ session }) {
 
 function ProjectedBudgetRow({ budget, session }) {
   const { t } = useTranslation('sessions');
-  const { availableCents } = projectBudget(budget, session, useNow());
+  const availableCents = useClockValue(
+    nowMs => projectBudget(budget, session, nowMs).availableCents,
+  );
 
   return (
     <BudgetLeftRow label={t('budgetAfter')} availableCents={availableCents} />

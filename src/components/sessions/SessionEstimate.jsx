@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import useFormatters from '../../hooks/useFormatters';
-import useNow from '../../hooks/useNow';
+import useClockValue from '../../hooks/useClockValue';
 import { estimateCostCents } from '../../utils/sessionEstimates';
 
-/** Text content that re-renders alone on each tick. */
+/** Text content that re-renders alone when time changes the estimate. */
 export default function SessionEstimate({ session }) {
   const { t } = useTranslation('sessions');
   const { formatEuroCents } = useFormatters();
-  const costCents = estimateCostCents(session, useNow());
+  const costCents = useClockValue(nowMs => estimateCostCents(session, nowMs));
 
   return costCents === null
     ? t('unknown')

@@ -37,15 +37,30 @@ function ConnectionBadge() {
 }
 
 function SessionActions({ session, status }) {
-  const { t } = useTranslation();
+  const { t } = useTranslation('sessions');
   const navigation = useNavigation();
 
   if (status === 'startFailed') {
     return <FailedStartActions session={session} />;
   }
+  if (status === 'cancelled' && session.type === 'park') {
+    return (
+      <Button
+        label={t('park.backToLocation')}
+        onPress={() =>
+          navigation.replace('LocationDetail', {
+            locationId: session.locationId,
+          })
+        }
+      />
+    );
+  }
   if (status === 'ended' || status === 'cancelled') {
     return (
-      <Button label={t('actions.close')} onPress={() => navigation.goBack()} />
+      <Button
+        label={t('common:actions.close')}
+        onPress={() => navigation.goBack()}
+      />
     );
   }
   return <OpenSessionActions session={session} status={status} />;

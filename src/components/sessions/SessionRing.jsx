@@ -54,6 +54,7 @@ function LabelledRing({
           color="onHeader"
           align="center"
           maxFontSizeMultiplier={1}
+          style={kind === 'status' && styles.status}
         >
           {value}
         </AppText>
@@ -166,5 +167,6 @@ export default function SessionRing({ session, status }) {
 
 const styles = StyleSheet.create({
   content: { alignItems: 'center', paddingBottom: 10 },
+  status: { marginTop: 6, paddingHorizontal: '8%' },
   caption: { paddingHorizontal: 8 },
 });

@@ -1,21 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SIZE } from '../../config/theme';
 import useBudget from '../../hooks/useBudget';
-import useHasLargeText from '../../hooks/useHasLargeText';
 import useIsOnline from '../../hooks/useIsOnline';
-import Button from '../common/Button';
 import Divider from '../common/Divider';
 import ScreenFooter from '../layout/ScreenFooter';
+import LocationActions from '../map/LocationActions';
 import BudgetLeftRow from './BudgetLeftRow';
 import StartNotice from './StartNotice';
-
-const MIN_ICON_WINDOW_WIDTH = 360;
 
 /** The Location Detail sheet of a session `type`: scrolling options above a pinned Start button. */
 export default function StartPanel({
@@ -31,8 +23,6 @@ export default function StartPanel({
   const { t } = useTranslation('sessions');
   const budget = useBudget(type);
   const isOnline = useIsOnline();
-  const hasLargeText = useHasLargeText();
-  const { width } = useWindowDimensions();
 
   return (
     <>
@@ -54,17 +44,14 @@ export default function StartPanel({
             style={styles.budget}
           />
         )}
-        <View style={[styles.actions, !hasLargeText && styles.inlineActions]}>
-          <View>{navigateButton}</View>
-          <Button
-            label={t(`${type}.start`)}
-            icon={width >= MIN_ICON_WINDOW_WIDTH ? startIcon : undefined}
-            disabled={!isOnline || !onStart}
-            isLoading={isStarting}
-            onPress={onStart}
-            style={!hasLargeText && styles.inlineStartButton}
-          />
-        </View>
+        <LocationActions
+          navigateButton={navigateButton}
+          label={t(`${type}.start`)}
+          icon={startIcon}
+          disabled={!isOnline || !onStart}
+          isLoading={isStarting}
+          onPress={onStart}
+        />
       </ScreenFooter>
     </>
   );
@@ -74,7 +61,4 @@ const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 1 },
   header: { paddingHorizontal: SIZE.screenPadding, paddingBottom: 12 },
   budget: { minHeight: 0, paddingHorizontal: 2, paddingVertical: 2 },
-  actions: { gap: 10 },
-  inlineActions: { flexDirection: 'row' },
-  inlineStartButton: { flex: 1 },
 });

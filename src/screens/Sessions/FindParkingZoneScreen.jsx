@@ -22,9 +22,12 @@ export default function FindParkingZoneScreen() {
         label={t('zones.code')}
         helperText={t('zones.codeHint')}
         value={typedCode}
-        inputMode="numeric"
+        keyboardType="numbers-and-punctuation"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="search"
         autoComplete="off"
-        maxLength={12}
+        maxLength={30}
         onChangeText={setTypedCode}
       />
       <OfflineNotice message={t('offline.start')} />

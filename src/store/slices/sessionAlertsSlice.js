@@ -1,8 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 /** Remembers what the driver has been alerted to, so that no alert repeats after a restart. */
-const parkingReminderSlice = createSlice({
-  name: 'parkingReminder',
+const sessionAlertsSlice = createSlice({
+  name: 'sessionAlerts',
   initialState: { remindedSessionId: null, seenFailureIdByType: {} },
   reducers: {
     distanceReminderShown(state, { payload: sessionId }) {
@@ -19,7 +19,7 @@ const parkingReminderSlice = createSlice({
 });
 
 export const { distanceReminderShown, failedStartSeen } =
-  parkingReminderSlice.actions;
+  sessionAlertsSlice.actions;
 export const { selectRemindedSessionId, selectSeenFailureIdByType } =
-  parkingReminderSlice.selectors;
-export default parkingReminderSlice.reducer;
+  sessionAlertsSlice.selectors;
+export default sessionAlertsSlice.reducer;

@@ -1,0 +1,102 @@
+import { screen } from '@testing-library/react-native';
+import { failCommand } from '../fakeApi/sessionsRoutes';
+import { advanceTime, triggerEvent } from '../renderApp';
+import {
+  getButton,
+  listStartBodies,
+  pressButton,
+  pushUpdate,
+  renderSession,
+  renderStartPanel,
+} from './sessionActions';
+
+const countIdempotencyKeys = api =>
+  new Set(listStartBodies(api).map(body => body.idempotencyKey)).size;
+
+test('repeats the idempotency key after a lost reply', async () => {
+  const { api, user } = await renderStartPanel('charge');
+  api.dropNextReply('startSession');
+  await pressButton(user, 'Start charging');
+  await advanceTime(20000);
+
+  await pressButton(user, 'Start charging');
+
+  expect(listStartBodies(api)).toHaveLength(2);
+  expect(countIdempotencyKeys(api)).toBe(1);
+  expect(screen.getByText('Starting to charge…')).toBeOnTheScreen();
+});
+
+test('says that parking may be unpaid when the start request gets no reply', async () => {
+  const { api, user } = await renderStartPanel('park');
+  api.setLatency(60000);
+
+  await pressButton(user, 'Start parking');
+  await advanceTime(15000);
+
+  expect(screen.getByText(/assume your parking is not paid/)).toBeOnTheScreen();
+});
+
+test('starts a new session with a new key after a failed start', async () => {
+  const { api, user } = await renderStartPanel('park');
+  await pressButton(user, 'Start parking');
+  await triggerEvent(() => failCommand(api, api.state.sessions[0], 'timeout'));
+
+  await pressButton(user, 'Try again');
+
+  expect(countIdempotencyKeys(api)).toBe(2);
+  expect(api.state.sessions[0]).toMatchObject({
+    state: 'starting',
+    licensePlate: 'X999XX',
+  });
+  expect(screen.getByText('Starting parking…')).toBeOnTheScreen();
+});
+
+test.each([
+  ['charge', 'timeout', /The charge point did not respond/],
+  ['charge', 'refused', /The charge point refused/],
+  ['charge', 'connector_occupied', /This connector is in use/],
+  ['charge', 'not_supported', /Use your charge token/],
+  ['park', 'refused', /Your parking is not paid: the operator refused/],
+])(
+  'explains a %s start that failed with %s',
+  async (type, failureReason, expectedNotice) => {
+    const { api, session } = await renderSession(type, { state: 'starting' });
+
+    await triggerEvent(() => failCommand(api, session, failureReason));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedNotice);
+  },
+);
+
+test('fails a start after 60 s when the server stays silent', async () => {
+  await renderSession('charge', { state: 'starting' });
+
+  await advanceTime(59000);
+  expect(screen.getByText('Starting to charge…')).toBeOnTheScreen();
+
+  await advanceTime(1000);
+  expect(screen.getByText('Charging did not start')).toBeOnTheScreen();
+  expect(getButton('Try again')).toBeEnabled();
+});
+
+test('shows a session that turns active after its start had failed', async () => {
+  const { api, session } = await renderSession('charge', { state: 'starting' });
+  await triggerEvent(() => failCommand(api, session, 'timeout'));
+
+  await pushUpdate(api, {
+    state: 'active',
+    failedCommand: null,
+    failureReason: null,
+    endedAt: null,
+  });
+
+  expect(getButton('Stop charging')).toBeEnabled();
+});
+
+test('cancels a pending start', async () => {
+  const { user } = await renderSession('charge', { state: 'starting' });
+
+  await pressButton(user, 'Cancel');
+
+  expect(screen.getByText('Charging was cancelled')).toBeOnTheScreen();
+});
