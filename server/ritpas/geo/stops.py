@@ -4,7 +4,6 @@ A stop's cost is an amount in cents: a typical purchase at its price, plus the d
 expected waiting and charging time. Each part of the route gets its stop with the lowest cost.
 """
 
-import math
 from collections import defaultdict
 from dataclasses import replace
 from datetime import timedelta
@@ -27,7 +26,10 @@ SLOW_CHARGER_CORRIDOR_METERS = 250
 SECTION_METERS = 50_000
 MIN_SECTION_COUNT = 2
 MAX_SECTION_COUNT = 6
-SHORTLIST_SIZE = 12
+SHORTLIST_SIZE = 5
+# Larger, because a charger's price and availability are read only for the shortlist.
+CHARGER_SHORTLIST_SIZE = 10
+REPEATED_TYPES = frozenset({LocationType.FUEL, LocationType.CHARGE})
 PARKING_TYPES = frozenset({LocationType.PARK_ZONE, LocationType.GARAGE})
 
 TYPICAL_QUANTITY_BY_UNIT = {"litre": 40, "kwh": 40, "hour": 2}
@@ -78,8 +80,11 @@ class StopSelector:
         self._duration = duration
         self._filter = replace(location_filter, types=(location_type,))
         self._is_parking = location_type in PARKING_TYPES
-        section_count = max(math.ceil(self._length_meters / SECTION_METERS), MIN_SECTION_COUNT)
-        self._section_count = 1 if self._is_parking else min(section_count, MAX_SECTION_COUNT)
+        section_count = max(round(self._length_meters / SECTION_METERS), MIN_SECTION_COUNT)
+        max_section_count = MAX_SECTION_COUNT if location_type in REPEATED_TYPES else 1
+        self._section_count = min(section_count, max_section_count)
+        is_charger = location_type == LocationType.CHARGE
+        self._shortlist_size = CHARGER_SHORTLIST_SIZE if is_charger else SHORTLIST_SIZE
 
     def select_stops(self) -> list[RouteStop]:
         stop_by_section: dict[int, RouteStop] = {}
@@ -97,6 +102,11 @@ class StopSelector:
 
     def _list_candidates(self) -> list[CorridorLocation]:
         line = self._route_line
+        if self._is_parking:
+            # `meters_from_route` becomes the walking distance to the destination.
+            destination = RouteLine([(line.lats[-1], line.lons[-1])] * 2)
+            candidates = list_corridor_locations(destination, ROUTE_CORRIDOR_METERS, self._filter)
+            return [item._replace(meters_along_route=line.length_meters) for item in candidates]
         if not self._filter.includes_slow_chargers:
             return list_corridor_locations(line, ROUTE_CORRIDOR_METERS, self._filter)
         fast_filter = replace(self._filter, min_kw=FAST_CHARGER_KW)
@@ -119,12 +129,11 @@ class StopSelector:
         unknown_cents_per_litre = highest_price * UNKNOWN_PRICE_FACTOR
         candidates_by_section = defaultdict(list)
         for candidate in candidates:
-            if not self._is_parking or self._get_walking_meters(candidate) <= ROUTE_CORRIDOR_METERS:
-                candidates_by_section[self._get_section_index(candidate)].append(candidate)
+            candidates_by_section[self._get_section_index(candidate)].append(candidate)
         return {
             candidate.serial_number: candidate
             for section_candidates in candidates_by_section.values()
-            for candidate in nsmallest(SHORTLIST_SIZE, section_candidates, key=estimate_cents)
+            for candidate in nsmallest(self._shortlist_size, section_candidates, key=estimate_cents)
         }
 
     def _rank_candidates(
@@ -154,13 +163,9 @@ class StopSelector:
         index = int(stop.meters_along_route / self._length_meters * self._section_count)
         return min(index, self._section_count - 1)
 
-    def _get_walking_meters(self, stop: CorridorLocation | RouteStop) -> float:
-        return math.hypot(self._length_meters - stop.meters_along_route, stop.meters_from_route)
-
     def _compute_distance_cents(self, stop: CorridorLocation | RouteStop) -> float:
-        if self._is_parking:
-            return self._get_walking_meters(stop) * WALKING_CENTS_PER_METER
-        return stop.meters_from_route * DETOUR_CENTS_PER_METER
+        cents_per_meter = WALKING_CENTS_PER_METER if self._is_parking else DETOUR_CENTS_PER_METER
+        return stop.meters_from_route * cents_per_meter
 
     def _are_far_apart(self, stop: RouteStop, other_stop: RouteStop) -> bool:
         """Prevent two stops that lie just on either side of a section boundary."""

@@ -1,5 +1,7 @@
 """The GeoJSON features that `flask locations import` accepts."""
 
+import re
+from decimal import Decimal
 from functools import cache
 from importlib.resources import files
 from typing import Annotated, Any, Literal, Self
@@ -43,11 +45,26 @@ def validate_cents_per_litre(cents: float) -> float:
     return round(cents, 1)
 
 
+def clean_value(value: Any) -> Any:
+    if isinstance(value, Decimal):
+        # Dataframe exports write the ID or zone code 33012 as 33012.0.
+        return re.sub(r"\.0+$", "", str(value))
+    return " ".join(value.split()) if isinstance(value, str) else value
+
+
+def reject_control_characters(text: str) -> str:
+    if re.search(r"[\x00-\x1f]", text):
+        raise ValueError("must not contain control characters")
+    return text
+
+
 IGNORE_CASE = BeforeValidator(lambda value: str(value).lower())
 ACCEPT_DECIMAL_COMMA = BeforeValidator(lambda value: str(value).replace(",", "."))
 DROP_ALTITUDE = BeforeValidator(lambda value: value[:2] if isinstance(value, list) else value)
 
-FeatureText = Annotated[str, StringConstraints(max_length=255, pattern=r"^[^\x00]*$")]
+FeatureText = Annotated[
+    str, StringConstraints(max_length=255), AfterValidator(reject_control_characters)
+]
 GeoJsonPosition = Annotated[tuple[Longitude, Latitude], DROP_ALTITUDE]
 Ring = Annotated[list[GeoJsonPosition], Field(min_length=4)]
 Rings = Annotated[list[Ring], Field(min_length=1)]
@@ -59,13 +76,10 @@ class ImportModel(RequestModel):
     @model_validator(mode="before")
     @classmethod
     def clean_values(cls, values: Any) -> Any:
-        """Collapse whitespace, and treat null and empty text as omitted."""
+        """Treat null and empty text as omitted."""
         if not isinstance(values, dict):
             return values
-        cleaned_values = {
-            name: " ".join(value.split()) if isinstance(value, str) else value
-            for name, value in values.items()
-        }
+        cleaned_values = {name: clean_value(value) for name, value in values.items()}
         return {name: value for name, value in cleaned_values.items() if value not in (None, "")}
 
 

@@ -28,7 +28,7 @@ GRID_POINT = func.point(Location.grid_x, Location.grid_y)
 BOX_COLUMN_NAMES = ("min_x", "min_y", "max_x", "max_y")
 BOXES = (
     func.unnest(*(bindparam(name, type_=ARRAY(Float)) for name in BOX_COLUMN_NAMES))
-    .table_valued(*BOX_COLUMN_NAMES)
+    .table_valued(*BOX_COLUMN_NAMES, with_ordinality="box_number")
     .render_derived()
 )
 BOX = func.box(func.point(BOXES.c.min_x, BOXES.c.min_y), func.point(BOXES.c.max_x, BOXES.c.max_y))

@@ -49,7 +49,7 @@ def test_large_import_reports_progress(import_features):
         ({"address": "Tankpunt"}, {"address": None}),
         ({"address": "Onbekend"}, {"address": None}),
         ({"countryCode": "gb"}, {"countryCode": "GB", "timeZone": "Europe/London"}),
-        ({"type": "park_zone", "zoneCode": 33012}, {"zoneCode": "33012", "boundary": None}),
+        ({"type": "park_zone", "zoneCode": 33012.0}, {"zoneCode": "33012", "boundary": None}),
         ({"geometry": {"type": "Point", "coordinates": [5.1, 52.1, 3.5]}}, {"lat": 52.1}),
         ({"openingHours": []}, {"openingHours": None}),
         (
@@ -73,7 +73,7 @@ def test_values_are_normalized(import_features, client, overrides, expected_fiel
     ("overrides", "expected_reason"),
     [
         ({"name": ""}, "name: Field required"),
-        ({"name": "a\0b"}, "name: String should match pattern"),
+        ({"name": "a\0b"}, "name: must not contain control characters"),
         ({"type": "charge"}, "type: charge locations arrive by OCPI"),
         ({"type": "park_zone"}, "zoneCode: required for type=park_zone"),
         ({"countryCode": "NLD"}, "countryCode: 'NLD' is not an ISO 3166-1 alpha-2 code"),

@@ -6,7 +6,7 @@ import structlog
 from apiflask import APIBlueprint
 from flask import Response, request
 from pydantic import ValidationError
-from sqlalchemy.exc import DataError
+from sqlalchemy import exc as sqlalchemy_errors
 from werkzeug.exceptions import HTTPException
 
 from ritpas.core.errors import ApiError
@@ -59,8 +59,12 @@ def convert_to_ocpi_error(error: Exception) -> OcpiError:
             return error
         case ValidationError():
             return OcpiError(OcpiStatus.INVALID_PARAMETERS, describe_validation_error(error))
-        case DataError():
+        case sqlalchemy_errors.DataError():
             return OcpiError(OcpiStatus.INVALID_PARAMETERS, "a value is out of the storable range")
+        case sqlalchemy_errors.OperationalError() | sqlalchemy_errors.TimeoutError():
+            logger.error("database_unavailable", exc_info=error)
+            message = "temporarily unavailable"
+            return OcpiError(OcpiStatus.SERVER_ERROR, message, HTTPStatus.SERVICE_UNAVAILABLE)
         case ApiError():
             return OcpiError(OcpiStatus.CLIENT_ERROR, error.message, error.status)
         case HTTPException(code=int(http_status)):
