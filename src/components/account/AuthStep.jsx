@@ -1,4 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import useIsCompactLayout from '../../hooks/useIsCompactLayout';
+import useIsKeyboardVisible from '../../hooks/useIsKeyboardVisible';
 import AppText from '../common/AppText';
 import Logo from '../common/Logo';
 import WriteNotice from '../common/WriteNotice';
@@ -16,6 +18,10 @@ export default function AuthStep({
   secondaryContent,
   children,
 }) {
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // The whole header would push the field behind the keyboard.
+  const isHeaderCollapsed = useIsCompactLayout() && isKeyboardVisible;
+
   return (
     <ScrollScreen
       header={
@@ -23,7 +29,7 @@ export default function AuthStep({
           topBar={canGoBack && <TopBar isOnHeader />}
           style={styles.header}
         >
-          {!canGoBack && (
+          {!canGoBack && !isHeaderCollapsed && (
             <View style={styles.logo}>
               <Logo size={44} />
             </View>
@@ -31,7 +37,9 @@ export default function AuthStep({
           <AppText role="heading" variant="title" color="onHeader">
             {title}
           </AppText>
-          <AppText color="onHeaderVariant">{message}</AppText>
+          {!isHeaderCollapsed && (
+            <AppText color="onHeaderVariant">{message}</AppText>
+          )}
         </NavyHeader>
       }
       footer={footer}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import AppText from '../common/AppText';
 import Avatar from '../common/Avatar';
 import NavyHeader from '../layout/NavyHeader';
@@ -7,13 +8,14 @@ import TopBar from '../layout/TopBar';
 
 export default function ProfileHeader({ user }) {
   const { t } = useTranslation('account');
+  const hasLargeText = useHasLargeText();
 
   return (
     <NavyHeader
       topBar={<TopBar isOnHeader title={t('common:profile')} />}
       style={styles.content}
     >
-      <Avatar isLarge isOnHeader user={user} />
+      {!hasLargeText && <Avatar isLarge isOnHeader user={user} />}
       <View style={styles.texts}>
         <AppText variant="heading" color="onHeader">
           {user.name}

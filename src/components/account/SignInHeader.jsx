@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import useIsCompactLayout from '../../hooks/useIsCompactLayout';
 import useIsKeyboardVisible from '../../hooks/useIsKeyboardVisible';
 import AppText from '../common/AppText';
 import Logo from '../common/Logo';
 import NavyHeader from '../layout/NavyHeader';
 
-const COMPACT_WINDOW_HEIGHT = 760;
-
 /** Shrinks on small phones and while typing, so that the whole form stays visible. */
 export default function SignInHeader() {
   const { t } = useTranslation('account');
-  const { height } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isCompact = isKeyboardVisible || height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactLayout() || isKeyboardVisible;
 
   return (
     <NavyHeader style={[styles.content, !isCompact && styles.tallContent]}>

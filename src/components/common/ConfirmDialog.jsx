@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { RADIUS } from '../../config/theme';
+import useIsCompactLayout from '../../hooks/useIsCompactLayout';
 import useThemedStyles from '../../hooks/useThemedStyles';
 import AppText from './AppText';
 import Button from './Button';
@@ -24,6 +25,7 @@ export default function ConfirmDialog({
 }) {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const isCompactLayout = useIsCompactLayout();
 
   function handleDismiss() {
     if (!isLoading) {
@@ -42,7 +44,7 @@ export default function ConfirmDialog({
           alwaysBounceVertical={false}
           contentContainerStyle={styles.content}
         >
-          {icon && (
+          {icon && !isCompactLayout && (
             <IconHalo
               isCompact
               icon={icon}

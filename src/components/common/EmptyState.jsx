@@ -1,9 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import useIsCompactLayout from '../../hooks/useIsCompactLayout';
 import AppText from './AppText';
 import Button from './Button';
 import IconHalo from './IconHalo';
-
-const COMPACT_WINDOW_HEIGHT = 700;
 
 /** `action` holds the props of the Button that says what to do next. */
 export default function EmptyState({
@@ -16,14 +15,14 @@ export default function EmptyState({
   style,
   children,
 }) {
-  const { height } = useWindowDimensions();
+  const isCompactLayout = useIsCompactLayout();
 
   return (
     <View style={[styles.container, style]}>
       <IconHalo
         icon={icon}
         tone={tone}
-        isCompact={isCompact || height < COMPACT_WINDOW_HEIGHT}
+        isCompact={isCompact || isCompactLayout}
       />
       <View style={styles.texts}>
         <AppText role="heading" variant="heading" align="center">

@@ -35,6 +35,7 @@ export default function ListRow({
           <AppText
             variant="bodyStrong"
             color={titleColor}
+            android_hyphenationFrequency="normal"
             numberOfLines={hasLargeText ? 4 : 2}
           >
             {title}

@@ -38,19 +38,19 @@ export default function ResetPasswordScreen() {
       message={t('password.otherDevices')}
       error={hasResetExpired ? { code: 'invalid_magic_link' } : error}
       footer={
-        <>
-          <SubmitButton
-            label={t('password.submit')}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-          />
-          <Button
-            label={t('password.skip')}
-            variant="text"
-            size="small"
-            onPress={() => dispatch(passwordResetEnded())}
-          />
-        </>
+        <SubmitButton
+          label={t('password.submit')}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
+      secondaryContent={
+        <Button
+          label={t('password.skip')}
+          variant="text"
+          size="small"
+          onPress={() => dispatch(passwordResetEnded())}
+        />
       }
     >
       <PasswordField

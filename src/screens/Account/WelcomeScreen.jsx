@@ -25,19 +25,19 @@ export default function WelcomeScreen() {
       message={t('welcome.message')}
       error={error}
       footer={
-        <>
-          <SubmitButton
-            label={t('common:actions.continue')}
-            isLoading={isSubmitting}
-            onPress={submitForm}
-          />
-          <Button
-            label={t('signOut.action')}
-            variant="text"
-            size="small"
-            onPress={() => dispatch(signOut())}
-          />
-        </>
+        <SubmitButton
+          label={t('common:actions.continue')}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
+      secondaryContent={
+        <Button
+          label={t('signOut.action')}
+          variant="text"
+          size="small"
+          onPress={() => dispatch(signOut())}
+        />
       }
     >
       <NameField autoFocus control={control} onSubmitEditing={submitForm} />
