@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createUser, revokeTokens } from '../fakeApi/accountRoutes';
+import { createFakeApi } from '../fakeApi/createFakeApi';
 import { createFakePlatform } from '../fakePlatform/createFakePlatform';
 import { advanceTime, renderApp, triggerEvent } from '../renderApp';
+import { addSession } from '../sessions/sessionActions';
 import {
   findMapTab,
   openMyPolicy,
@@ -99,6 +101,18 @@ describe('signing out', () => {
     await pressButton(user, 'Yes, sign out');
 
     expect(api.state.refreshTokens).toEqual([]);
+  });
+
+  test('warns that a session keeps running', async () => {
+    const api = createFakeApi();
+    addSession(api, 'park');
+    const { user } = await renderApp({ api });
+
+    await openProfileDialog(user, 'Sign out');
+
+    expect(
+      screen.getByText(/keeps running, and so do its costs/),
+    ).toBeOnTheScreen();
   });
 
   test('warns of unsent claims', async () => {

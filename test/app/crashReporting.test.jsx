@@ -19,6 +19,7 @@ test.each([
   ['card 4111 1111 1111 1111 refused', 'card [redacted] refused'],
   ['card 4111111111111111 refused', 'card [redacted] refused'],
   ['token NL-RIT-C12345678-X', 'token [redacted]'],
+  ['token NL-RIT-100001', 'token [redacted]'],
   ['uid 04A1B2C3D4E5F6', 'uid [redacted]'],
   ['payload c2VjcmV0IHdhbGxldCBwYXlsb2FkIGRhdGE=', 'payload [redacted]'],
   ['position 52.0876, 5.1060', 'position [redacted], [redacted]'],

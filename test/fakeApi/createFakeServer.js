@@ -53,7 +53,7 @@ export function createFakeServer(emit) {
       throw new FakeApiError(401, 'unauthenticated');
     }
     if (!HANDLERS[operationId]) {
-      throw new FakeApiError(404, 'not_found');
+      throw new Error(`No handler for operationId=${operationId}`);
     }
     return HANDLERS[operationId]({ ...request, state, emit });
   }
