@@ -2,6 +2,7 @@ from apiflask import APIBlueprint, EmptySchema
 from flask import Response, request
 from flask_limiter.util import get_remote_address
 from pydantic import ValidationError
+from werkzeug.exceptions import HTTPException
 
 from ritpas.accounts import auth_sessions, magic_links
 from ritpas.accounts.authentication import (
@@ -29,7 +30,8 @@ def get_account_key() -> str:
     """A `key_func` for rate limits per normalized address, whether or not it has an account."""
     try:
         email = AccountRequest.model_validate(request.get_json(force=True, silent=True)).email
-    except ValidationError:
+    except (HTTPException, ValidationError):
+        # Flask-Limiter treats an exception as a Redis outage, and would start new counters.
         return get_remote_address()
     return hash_token(email)
 

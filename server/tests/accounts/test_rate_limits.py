@@ -56,3 +56,10 @@ def test_201st_magic_link_from_one_ip_address_is_refused(anonymous_client):
     statuses = [anonymous_client.post("/auth/magic", json=body).status_code for body in bodies]
 
     assert statuses == [204] * 200 + [429]
+
+
+@pytest.mark.usefixtures("exhausted_account_limit")
+def test_oversized_body_does_not_reset_the_limits(sign_in):
+    sign_in(password="a" * 70_000)
+
+    assert sign_in().status_code == 429
