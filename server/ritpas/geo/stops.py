@@ -4,6 +4,7 @@ A stop's cost is an amount in cents: a typical purchase at its price, plus the d
 expected waiting and charging time. Each part of the route gets its stop with the lowest cost.
 """
 
+import math
 from collections import defaultdict
 from dataclasses import replace
 from datetime import timedelta
@@ -80,7 +81,7 @@ class StopSelector:
         self._duration = duration
         self._filter = replace(location_filter, types=(location_type,))
         self._is_parking = location_type in PARKING_TYPES
-        section_count = max(round(self._length_meters / SECTION_METERS), MIN_SECTION_COUNT)
+        section_count = max(math.ceil(self._length_meters / SECTION_METERS), MIN_SECTION_COUNT)
         max_section_count = MAX_SECTION_COUNT if location_type in REPEATED_TYPES else 1
         self._section_count = min(section_count, max_section_count)
         is_charger = location_type == LocationType.CHARGE
