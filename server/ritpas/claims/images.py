@@ -29,7 +29,7 @@ class ReceiptSize(StrEnum):
 
 
 def decode_image(upload: bytes) -> Image.Image:
-    """Return the upright RGB pixels. The pixel count is checked before any pixel is decoded."""
+    """Return upright RGB pixels without metadata. The size is checked before decoding."""
     try:
         image = Image.open(BytesIO(upload), formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PIXEL_COUNT:
@@ -37,9 +37,10 @@ def decode_image(upload: bytes) -> Image.Image:
         if max(image.size) > min(image.size) * MAX_ASPECT_RATIO:
             raise InvalidReceiptError
         rgb_image = convert_to_rgb(image)
-        # exif_transpose rewrites every tag and fails on a damaged one, so it gets only this tag.
         orientation_tag = ExifTags.Base.Orientation
         rgb_image.getexif()[orientation_tag] = image.getexif().get(orientation_tag)
+        # Removed first, because exif_transpose rewrites the metadata and fails on a damaged tag.
+        rgb_image.info.clear()
         ImageOps.exif_transpose(rgb_image, in_place=True)
         return rgb_image
     except Image.DecompressionBombError as error:
@@ -49,7 +50,11 @@ def decode_image(upload: bytes) -> Image.Image:
 
 
 def convert_to_rgb(image: Image.Image) -> Image.Image:
-    """Copy the pixels onto white. The new image has none of the source's metadata."""
+    """Decode the pixels, and make transparent ones white."""
+    image.load()
+    if image.format == "JPEG" and image.mode == "RGB":
+        # This is what the app uploads; skipping the copy halves its memory use.
+        return image
     if image.mode == "I;16":
         # Pillow clips 16-bit grayscale values on conversion, which turns a scan white.
         image = image.point(lambda value: value / 256).convert("L")

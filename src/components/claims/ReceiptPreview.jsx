@@ -9,7 +9,7 @@ import Notice from '../common/Notice';
 import Skeleton from '../common/Skeleton';
 import Touchable from '../common/Touchable';
 
-const PREVIEW_HEIGHT = 320;
+const PREVIEW_HEIGHT = 400;
 
 /** The receipt of a `getReceiptFileUri` query. A tap opens the zoomable viewer. */
 export default function ReceiptPreview({ query }) {
@@ -40,16 +40,7 @@ export default function ReceiptPreview({ query }) {
       onPress={() => navigation.navigate('ReceiptViewer', { uri })}
       style={styles.frame}
     >
-      <Image
-        source={{ uri }}
-        blurRadius={24}
-        style={[StyleSheet.absoluteFill, styles.backdrop]}
-      />
-      <Image
-        source={{ uri }}
-        resizeMode="contain"
-        style={StyleSheet.absoluteFill}
-      />
+      <Image source={{ uri }} style={StyleSheet.absoluteFill} />
       <View style={styles.hint}>
         <Icon name="magnify-plus-outline" size={18} color="primary" />
         <AppText variant="captionStrong" color="primary">
@@ -72,7 +63,6 @@ const createStyles = ({ colors, shadows }) =>
       borderColor: colors.outlineVariant,
       backgroundColor: colors.surface,
     },
-    backdrop: { opacity: 0.3, transform: [{ scale: 1.5 }] },
     hint: {
       flexDirection: 'row',
       alignItems: 'center',
