@@ -56,10 +56,11 @@ def build_decision(message: IssuerMessage) -> AuthorizationDecision:
 def authorize_card_payment(request: AuthorizationRequest) -> AuthorizationDecision:
     """Decide, and hold the approved amount. A repeated `request_id` gets the stored decision."""
     card = ledger.lock_card(request.card_id)
-    message = ledger.build_message(
-        f"request:{request.request_id}", MESSAGE_TYPE_BY_KIND[request.kind], request, card
-    )
-    messages = [*ledger.list_messages(message.payment_id), message]
+    message_id = ledger.build_request_message_id(request.request_id)
+    message = ledger.build_message(message_id, MESSAGE_TYPE_BY_KIND[request.kind], request, card)
+    # An event that has only this `request_id` can arrive before the request.
+    provisional_payment_id = ledger.derive_payment_id(request.card_id, message_id)
+    messages = [*ledger.list_messages(message.payment_id, provisional_payment_id), message]
     message.approved_amount_cents, message.decline_reason = decide_request(
         card, request, first_message=sort_spend_messages(messages)[0]
     )
@@ -67,5 +68,7 @@ def authorize_card_payment(request: AuthorizationRequest) -> AuthorizationDecisi
     if not ledger.insert_message(message):
         return build_decision(db.session.get_one(IssuerMessage, message.id))
     if card is not None:
+        if early_events := [event for event in messages if event.payment_id != message.payment_id]:
+            ledger.move_messages(card, early_events, message.payment_id)
         ledger.book_payment(card, messages)
     return build_decision(message)

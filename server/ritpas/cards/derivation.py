@@ -16,6 +16,7 @@ from ritpas.transactions.models import (
 )
 
 RANK_BY_TYPE = {message_type: rank for rank, message_type in enumerate(MessageType)}
+REQUEST_TYPES = (MessageType.REQUESTED, MessageType.INCREMENTED)
 
 
 @dataclass
@@ -44,14 +45,21 @@ def filter_by_type(
     return [message for message in messages if message.type == message_type]
 
 
-def is_closing_message(message: IssuerMessage) -> bool:
-    is_final_clearing = message.type == MessageType.CLEARED and message.is_final
-    return is_final_clearing or message.type == MessageType.EXPIRED
+def find_declined_request_ids(sorted_messages: Sequence[IssuerMessage]) -> set[str | None]:
+    """A decline without a `request_id` refers to the latest request for the same amount."""
+    request_id_by_amount = {}
+    declined_request_ids = set()
+    for message in sorted_messages:
+        if message.type in REQUEST_TYPES:
+            request_id_by_amount[message.amount_cents] = message.request_id
+        elif message.type == MessageType.DECLINED:
+            request_id = message.request_id or request_id_by_amount.get(message.amount_cents)
+            declined_request_ids.add(request_id)
+    return declined_request_ids
 
 
 def calculate_balance(sorted_messages: Sequence[IssuerMessage]) -> Balance:
-    declines = filter_by_type(sorted_messages, MessageType.DECLINED)
-    declined_request_ids = {decline.request_id for decline in declines}
+    declined_request_ids = find_declined_request_ids(sorted_messages)
     balance = Balance()
     for message in sorted_messages:
         match message.type:
@@ -62,12 +70,14 @@ def calculate_balance(sorted_messages: Sequence[IssuerMessage]) -> Balance:
                 balance.hold_cents = message.amount_cents - balance.cleared_cents
             case MessageType.REVERSED:
                 balance.hold_cents -= message.amount_cents
+            case MessageType.EXPIRED:
+                balance.hold_cents = 0
             case MessageType.CLEARED:
                 balance.hold_cents -= message.amount_cents
                 balance.cleared_cents += message.amount_cents
         balance.hold_cents = max(balance.hold_cents, 0)
         balance.last_hold_cents = balance.hold_cents or balance.last_hold_cents
-    if any(is_closing_message(message) for message in sorted_messages):
+    if any(clearing.is_final for clearing in filter_by_type(sorted_messages, MessageType.CLEARED)):
         balance.hold_cents = 0
     return balance
 
@@ -105,7 +115,7 @@ def build_transaction(user_id: UUID, message: IssuerMessage, **overrides: Any) -
         "amount_cents": message.amount_cents,
         "occurred_at": message.occurred_at,
         "budget_month": get_month_start(message.occurred_at),
-        "merchant_name": message.merchant_name,
+        "merchant_name": message.merchant_name or None,
         "address": message.address,
         "city": message.city,
         "country_code": message.country_code,
@@ -157,8 +167,16 @@ def derive_refund(user_id: UUID, refund: IssuerMessage, original: IssuerMessage)
     )
 
 
+def is_card_verification(messages: Sequence[IssuerMessage]) -> bool:
+    """A wallet or a garage's entry terminal verifies a card by authorizing 0 cents."""
+    has_amount = any(message.amount_cents for message in messages)
+    return not has_amount and find_decline_reason(messages) is None
+
+
 def derive_transactions(user_id: UUID, messages: Sequence[IssuerMessage]) -> list[Transaction]:
     """Return the spend and one transaction per refund. `messages` share one `payment_id`."""
+    if is_card_verification(messages):
+        return []
     spend_messages = sort_spend_messages(messages)
     refunds = filter_by_type(messages, MessageType.REFUNDED)
     if not spend_messages:

@@ -2,9 +2,17 @@
 
 from datetime import UTC, datetime
 from decimal import Decimal
-from typing import Annotated, Literal
+from typing import Annotated, Any, Literal
 
-from pydantic import AwareDatetime, BaseModel, Field, StringConstraints
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    Field,
+    StringConstraints,
+    model_validator,
+)
 
 from ritpas.transactions.models import DeclineReason
 
@@ -14,7 +22,8 @@ MAX_IDENTIFIER_LENGTH = 100
 MAX_TEXT_LENGTH = 200
 
 Identifier = Annotated[str, Field(min_length=1, max_length=MAX_IDENTIFIER_LENGTH)]
-Text = Annotated[str, StringConstraints(strip_whitespace=True, max_length=MAX_TEXT_LENGTH)]
+# Display text is truncated, because refusing it would lose the payment.
+Text = Annotated[str, AfterValidator(lambda text: text.strip()[:MAX_TEXT_LENGTH])]
 Cents = Annotated[int, Field(strict=True, ge=0, le=MAX_AMOUNT_CENTS)]
 Quantity = Annotated[Decimal, Field(ge=0, le=MAX_QUANTITY, decimal_places=20)]
 Timestamp = Annotated[
@@ -22,29 +31,42 @@ Timestamp = Annotated[
 ]
 
 
-class Merchant(BaseModel):
+class IssuerModel(BaseModel):
+    """An inbound object, in which null and the empty string mean omitted."""
+
+    model_config = ConfigDict(coerce_numbers_to_str=True)
+
+    @model_validator(mode="before")
+    @classmethod
+    def drop_empty_fields(cls, values: Any) -> Any:
+        if not isinstance(values, dict):
+            return values
+        return {name: value for name, value in values.items() if value not in (None, "")}
+
+
+class Merchant(IssuerModel):
     id: Identifier
     terminal_id: Identifier | None = None
-    name: Text
+    name: Text = ""
     mcc: str = Field(pattern=r"^[0-9]{4}$")
     address: Text | None = None
     city: Text | None = None
     country_code: Annotated[str, StringConstraints(pattern=r"^[A-Za-z]{2}$", to_upper=True)]
 
 
-class Purchase(BaseModel):
+class Purchase(IssuerModel):
     vat_cents: Cents | None = None
     litres: Quantity | None = None
     kwh: Quantity | None = None
     fuel_type: Text | None = None
 
 
-class IssuerPayload(BaseModel):
+class IssuerPayload(IssuerModel):
     card_id: Identifier
     authorization_id: Identifier | None = None
     request_id: Identifier | None = None
     amount_cents: Cents
-    currency: Literal["EUR"]
+    currency: Literal["EUR", "eur"]
     occurred_at: Timestamp
     merchant: Merchant
     purchase: Purchase | None = None
@@ -55,7 +77,6 @@ class AuthorizationRequest(IssuerPayload):
     authorization_id: Identifier
     request_id: Identifier
     kind: Literal["initial", "incremental"]
-    amount_cents: Annotated[Cents, Field(gt=0)]
     partial_approval_supported: bool = False
 
 

@@ -64,7 +64,7 @@ class IssuerMessage(Base):
     __tablename__ = "issuer_messages"
     __table_args__ = (Index(None, "issuer_card_id", postgresql_where=text("card_id IS NULL")),)
 
-    # `request:<request_id>`, `event:<event_id>`, or `expiry:<payment_id>` for a local expiry.
+    # `request:<request_id>`, `event:<event_id>`, or `expiry:<message ID>` for a local expiry.
     id: Mapped[str] = mapped_column(primary_key=True)
     type: Mapped[MessageType]
     # Shared by the messages of one authorization, and the ID of their Transaction.

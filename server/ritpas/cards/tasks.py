@@ -57,8 +57,11 @@ def book_unassigned_messages() -> None:
 def expire_hold(card: Card, payment_id: UUID) -> None:
     lock_row(card)
     now = get_current_time()
-    expiry_values = ledger.list_messages(payment_id)[0].get_column_values() | {
-        "id": f"expiry:{payment_id}",
+    last_message = max(ledger.list_messages(payment_id), key=lambda message: message.occurred_at)
+    if now - last_message.occurred_at < MAX_HOLD_AGE:
+        return
+    expiry_values = last_message.get_column_values() | {
+        "id": f"expiry:{last_message.id}",
         "type": MessageType.EXPIRED,
         "request_id": None,
         "amount_cents": 0,

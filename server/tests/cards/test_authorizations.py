@@ -95,6 +95,19 @@ def test_terminal_without_partial_approval_needs_one_available_cent(user, paymen
     assert payment.authorize(6000)["approved_amount_cents"] == 6000
 
 
+def test_verification_without_an_amount_is_approved_and_is_no_transaction(client, payment):
+    decision = payment.authorize(0)
+
+    assert decision["decision"] == "approved"
+    assert client.get("/transactions").json["items"] == []
+
+
+def test_verification_of_a_blocked_card_is_declined(client, payment):
+    client.post("/card/block")
+
+    assert payment.authorize(0)["decline_reason"] == "card_blocked"
+
+
 def test_increment_raises_the_hold(client, payment):
     payment.authorize(1000)
 

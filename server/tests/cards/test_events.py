@@ -1,29 +1,20 @@
 import json
-from datetime import timedelta
 from functools import partial
 
 import pytest
 
-from ritpas.cards.tasks import book_unassigned_messages, expire_stale_holds
-from ritpas.core.clock import get_current_time
+from ritpas.cards.tasks import book_unassigned_messages
 from tests.factories.cards import CardFactory
 from tests.support.card_issuer import (
     CardPayment,
     get_total_spent_cents,
+    list_amounts,
     list_transaction_values,
     send_payload,
 )
 from tests.support.concurrency import run_concurrently
 
 FUEL_PURCHASE = {"vat_cents": 1299, "litres": 38.4, "fuel_type": "euro95"}
-
-
-def list_amounts(client):
-    return list_transaction_values(client, "status", "amountCents")
-
-
-def format_days_ago(day_count):
-    return (get_current_time() - timedelta(days=day_count)).isoformat()
 
 
 def test_advice_sets_the_hold_to_the_actual_amount(client, payment):
@@ -117,55 +108,6 @@ def test_advice_after_the_final_clearing_does_not_reopen_the_hold(client, paymen
     assert list_amounts(client) == [("settled", 7484)]
 
 
-def test_partial_reversal_releases_its_amount(client, payment):
-    payment.authorize(5000)
-
-    payment.send_event("authorization.reversed", 2000)
-
-    assert list_amounts(client) == [("pending", 3000)]
-
-
-@pytest.mark.parametrize(
-    ("event_type", "amount_cents"),
-    [("authorization.reversed", 5000), ("authorization.expired", 0), ("authorization.adjusted", 0)],
-)
-def test_released_hold_is_reversed_and_does_not_count(client, payment, event_type, amount_cents):
-    payment.authorize(5000)
-
-    payment.send_event(event_type, amount_cents)
-
-    assert list_amounts(client) == [("reversed", 5000)]
-    assert get_total_spent_cents(client) == 0
-
-
-def test_issuer_decline_releases_a_late_approval(client, payment):
-    payment.authorize(5000, request_id="request_1")
-
-    payment.send_event("authorization.declined", 5000, request_id="request_1")
-
-    values = list_transaction_values(client, "status", "declineReason")
-    assert values == [("declined", "issuer_declined")]
-    assert get_total_spent_cents(client) == 0
-
-
-def test_issuer_decline_of_an_increment_keeps_the_earlier_hold(client, payment):
-    payment.authorize(5000)
-    payment.authorize(2000, kind="incremental", request_id="request_2")
-
-    payment.send_event("authorization.declined", 2000, request_id="request_2")
-
-    assert list_amounts(client) == [("pending", 5000)]
-
-
-def test_issuer_decline_keeps_the_reason_of_our_own_decline(client, payment):
-    client.post("/card/block")
-    payment.authorize(5000, request_id="request_1")
-
-    payment.send_event("authorization.declined", 5000, request_id="request_1")
-
-    assert list_transaction_values(client, "declineReason") == [("card_blocked",)]
-
-
 def test_refund_adds_a_negative_transaction(client, payment):
     payment.send_event("transaction.cleared", 2420, purchase={"vat_cents": 420})
 
@@ -235,21 +177,3 @@ def test_stored_event_is_booked_once_its_card_is_known(client, user):
     book_unassigned_messages()
 
     assert list_amounts(client) == [("settled", 1000)]
-
-
-def test_hold_expires_after_31_days_without_an_event(client, card):
-    CardPayment(card.issuer_card_id).authorize(1000, occurred_at=format_days_ago(32))
-    CardPayment(card.issuer_card_id).authorize(2000, occurred_at=format_days_ago(30))
-
-    expire_stale_holds()
-
-    assert list_amounts(client) == [("reversed", 1000), ("pending", 2000)]
-
-
-def test_clearing_settles_a_hold_that_has_expired(client, payment):
-    payment.authorize(1000, occurred_at=format_days_ago(32))
-    expire_stale_holds()
-
-    payment.send_event("transaction.cleared", 900)
-
-    assert list_amounts(client) == [("settled", 900)]

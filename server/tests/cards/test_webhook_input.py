@@ -7,7 +7,12 @@ from sqlalchemy import func, select
 from ritpas.cards.models import IssuerMessage
 from ritpas.core.clock import get_current_time
 from ritpas.core.database import db
-from tests.support.card_issuer import FUEL_STATION, build_signature_headers, post_webhook
+from tests.support.card_issuer import (
+    FUEL_STATION,
+    build_signature_headers,
+    list_transaction_values,
+    post_webhook,
+)
 
 OTHER_SECRET = "whsec_b3RoZXItc2VjcmV0LTAxMjM0NTY3ODlhYmNkZWY="
 
@@ -103,3 +108,19 @@ def test_invalid_field_returns_422_with_its_name(endpoint, payload, fields, expe
 )
 def test_unreadable_body_is_refused(endpoint, body, expected_status):
     assert post_webhook(endpoint, body).status_code == expected_status
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [
+        {"is_final": None, "partial_approval_supported": None},
+        {"currency": "eur"},
+        {"merchant": FUEL_STATION | {"terminal_id": ""}},
+        {"merchant": FUEL_STATION | {"mcc": 5542}},
+        {"merchant": FUEL_STATION | {"address": "x" * 201}},
+    ],
+)
+def test_unambiguous_variant_of_a_payload_is_booked(client, endpoint, payload, fields):
+    post_webhook(endpoint, json.dumps(payload | fields))
+
+    assert list_transaction_values(client, "service", "amountCents") == [("fuel", 1000)]

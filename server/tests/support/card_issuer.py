@@ -81,5 +81,9 @@ def list_transaction_values(client, *field_names):
     return [tuple(item[field_name] for field_name in field_names) for item in reversed(items)]
 
 
+def list_amounts(client):
+    return list_transaction_values(client, "status", "amountCents")
+
+
 def get_total_spent_cents(client):
     return client.get("/me/budgets").json["totalSpentCents"]
