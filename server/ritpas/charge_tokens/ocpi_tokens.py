@@ -1,9 +1,9 @@
 """A user's tokens as OCPI describes them: APP_USER for remote starts, RFID for the physical one."""
 
+import secrets
 from datetime import datetime
 from enum import StrEnum
 from typing import Annotated, NamedTuple
-from uuid import uuid4
 
 from pydantic import BaseModel, Field, PlainSerializer
 from sqlalchemy import ColumnElement, func, select
@@ -15,6 +15,8 @@ from ritpas.core.config import get_settings
 from ritpas.core.database import atomic, db
 from ritpas.operators.ocpi_types import OcpiModel, OcpiTimestamp, format_ocpi_timestamp
 
+# Operators pass the uid to the charger as an OCPP 1.6 idTag, which has at most 20 characters.
+APP_TOKEN_UID_BYTES = 10
 MAX_TOKEN_PAGE_SIZE = 500
 MAX_TOKEN_OFFSET = 1_000_000_000
 
@@ -56,7 +58,7 @@ def get_or_create_account(user: User) -> ChargeAccount:
         return account
     db.session.execute(
         insert(ChargeAccount)
-        .values(user_id=user.id, app_token_uid=uuid4().hex.upper())
+        .values(user_id=user.id, app_token_uid=secrets.token_hex(APP_TOKEN_UID_BYTES).upper())
         .on_conflict_do_nothing()
     )
     return db.session.get_one(ChargeAccount, user.id)

@@ -6,6 +6,7 @@ import time_machine
 from ritpas.charge_tokens.queries import find_current_token
 from ritpas.charge_tokens.schemas import TokenShipment
 from ritpas.charge_tokens.service import activate_token, ship_token
+from ritpas.core.outbox import list_due_message_ids
 from ritpas.memberships.service import deactivate_user
 from ritpas.policies.service import set_policy
 from tests.factories.accounts import build_policy_settings
@@ -125,6 +126,18 @@ def test_block_is_resent_until_the_operator_acknowledges_it(client, user, client
             deliver_outbox()
 
     assert list_pushed_validities(clients) == [False, False, False]
+
+
+def test_block_is_not_resent_to_an_operator_that_was_unregistered(client, user):
+    ActiveTokenFactory(user=user, uid=UID)
+    operator = OperatorFactory()
+    report_token(client)
+    create_operator_client(operator).delete("/ocpi/2.2.1/credentials")
+
+    deliver_outbox()
+
+    with time_machine.travel(timedelta(hours=1)):
+        assert list_due_message_ids() == []
 
 
 def test_operator_converges_when_the_block_overtakes_the_activation(client, user, clients):
