@@ -147,13 +147,13 @@ class ApdsClient:
             transport=transport,
         )
 
+    def assign_right(self, parking: ParkingRequest) -> bool:
+        """Return whether the operator has registered the right to park."""
+        return self._create_document("/rights/assigned", build_assigned_right(parking))
+
     def start_session(self, parking: ParkingRequest) -> bool:
-        """Return whether the operator has registered the session."""
-        self._write_document("POST", "/rights/assigned", build_assigned_right(parking))
-        if self._write_document("POST", "/sessions", build_session(parking, self._client_id)):
-            return True
-        # An earlier attempt whose reply was lost makes the operator refuse this one.
-        return self.fetch_session(parking.session_id) is not None
+        """Return whether the operator has registered the session. Its right must be assigned."""
+        return self._create_document("/sessions", build_session(parking, self._client_id))
 
     def stop_session(self, session_id: UUID, ended_at: datetime) -> ApdsSession | None:
         """Return the resulting session, which has no `actual_end` if the operator refused."""
@@ -179,6 +179,12 @@ class ApdsClient:
         """Return None until the operator has priced the ended session."""
         document = self._fetch_document(f"/rights/assigned/{session_id}")
         return None if document is None else ApdsAssignedRight.model_validate(document).fee
+
+    def _create_document(self, collection_path: str, document: dict[str, Any]) -> bool:
+        if self._write_document("POST", collection_path, document):
+            return True
+        # An earlier attempt whose reply was lost makes the operator refuse this one.
+        return self._fetch_document(f"{collection_path}/{document['id']}") is not None
 
     def _write_document(self, method: str, path: str, document: dict[str, Any]) -> bool:
         response = self._http_client.request(method, path, json=document)

@@ -9,7 +9,7 @@ from ritpas.policies.models import Service
 from ritpas.sessions.estimates import round_cents
 from ritpas.sessions.exchange_rates import find_units_per_euro
 from ritpas.sessions.models import MobilitySession, SessionOrigin
-from ritpas.sessions.state_machine import Event, Phase
+from ritpas.sessions.state_machine import UNSETTLED_PHASES, Event, Phase
 from ritpas.transactions.models import Transaction, TransactionSource, TransactionStatus
 from ritpas.transactions.service import save_transaction
 
@@ -70,7 +70,7 @@ def prepare_main_transaction(session: MobilitySession) -> Transaction:
 
 def sync_pending_transaction(session: MobilitySession) -> None:
     """Hold the estimate while the session awaits its record; release it on invalidation."""
-    if session.phase == Phase.ENDED:
+    if session.phase in UNSETTLED_PHASES:
         rate = find_units_per_euro(session.currency, session.started_at)
         estimate_cents = round_cents((session.cost_cents or 0) / rate) if rate else 0
         transaction = prepare_main_transaction(session)

@@ -10,14 +10,14 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from ritpas.accounts.models import User
-from ritpas.core.database import atomic, db, select_for_update
+from ritpas.core.database import atomic, db, lock_row, select_for_update
 from ritpas.core.errors import NotFoundError
 from ritpas.operators.errors import OcpiError, OcpiStatus
 from ritpas.operators.models import Operator
-from ritpas.sessions.cdr_billing import bill_cdrs_of_user
+from ritpas.sessions.cdr_billing import bill_cdrs_of_user, lock_waiting_credits
 from ritpas.sessions.matching import find_report_user
 from ritpas.sessions.models import ChargeDetailRecord
-from ritpas.sessions.ocpi_schemas import OcpiCdr
+from ritpas.sessions.ocpi_schemas import OcpiCdr, build_object_key
 
 logger = structlog.get_logger()
 
@@ -40,7 +40,7 @@ def receive_cdr(operator: Operator, document: dict[str, Any]) -> ChargeDetailRec
     if record is None:
         return get_identical_record(cdr)
 
-    if user := find_report_user(operator, cdr):
+    if user := find_credited_user(record) or find_report_user(operator, cdr):
         assign_cdr(record.id, user)
     if record.transaction_id is None:
         logger.warning("cdr_not_billed", record_id=record.id, status=record.status)
@@ -57,14 +57,26 @@ def get_identical_record(cdr: OcpiCdr) -> ChargeDetailRecord:
     return record
 
 
+def find_credited_user(record: ChargeDetailRecord) -> User | None:
+    """For a credit CDR, return the user of its original."""
+    if record.credited_external_id is None:
+        return None
+    key = build_object_key(record.party_country_code, record.party_id, record.credited_external_id)
+    return db.session.scalar(select(User).join(ChargeDetailRecord).filter_by(**key))
+
+
 @atomic()
 def assign_cdr(record_id: UUID, user: User) -> ChargeDetailRecord:
+    """Bill an unassigned CDR, and the credits that await it, to `user`."""
+    # Setting `user_id` before taking this lock would deadlock with an account deletion.
+    lock_row(user)
     record = db.session.scalar(
         select_for_update(ChargeDetailRecord).filter_by(id=record_id, user_id=None)
     )
     if record is None:
         raise NotFoundError(f"No unassigned CDR has record_id={record_id}.")
-    record.user_id = user.id
+    for assigned_record in (record, *lock_waiting_credits(record)):
+        assigned_record.user_id = user.id
     bill_cdrs_of_user(user)
     return record
 

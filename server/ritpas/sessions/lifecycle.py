@@ -63,7 +63,7 @@ def enforce_deadline(session: MobilitySession) -> None:
         case Phase.STOPPING:
             session.apply_event(Event.FAIL_STOP, FailureReason.TIMEOUT)
         case Phase.STOP_FAILED:
-            end_session(session)
+            assume_end(session)
 
 
 def enforce_deadlines(*conditions: ColumnElement[bool]) -> None:
@@ -73,6 +73,14 @@ def enforce_deadlines(*conditions: ColumnElement[bool]) -> None:
         # Entering the block enforces the deadline.
         with edit_session(session_id):
             pass
+
+
+def load_current_session(session_id: UUID) -> MobilitySession:
+    """Enforce the deadline first, so that an overdue start never reaches the operator."""
+    enforce_deadlines(MobilitySession.id == session_id)
+    return db.session.get_one(
+        MobilitySession, session_id, options=RESPONSE_LOAD_OPTIONS, populate_existing=True
+    )
 
 
 def enqueue_command(session: MobilitySession) -> None:
@@ -119,9 +127,21 @@ def confirm_start(session: MobilitySession) -> None:
         request_stop(session)
 
 
-def end_session(session: MobilitySession, ended_at: datetime | None = None) -> None:
-    """Without the operator's `ended_at`, the session ends at the first stop request."""
+def end_session(session: MobilitySession, ended_at: datetime) -> None:
+    """Apply the end that the operator reports, or its correction of `ended_at`."""
     session.apply_event(Event.END)
     if session.phase == Phase.ENDED:
-        ended_at = ended_at or session.stop_requested_at or get_current_time()
         session.ended_at = max(ended_at, session.started_at)
+
+
+def assume_end(session: MobilitySession) -> None:
+    """Close a session whose stop the operator does not confirm, at the time of the stop request."""
+    if session.apply_event(Event.ASSUME_END):
+        assert session.stop_requested_at is not None
+        session.ended_at = max(session.stop_requested_at, session.started_at)
+
+
+def confirm_activity(session: MobilitySession, reported_at: datetime) -> None:
+    """Reopen a session that is reported as running after its assumed end, and stop it again."""
+    if reported_at > session.state_changed_at and session.apply_event(Event.REOPEN):
+        request_stop(session)

@@ -15,7 +15,7 @@ from ritpas.sessions.connectors import attach_connector
 from ritpas.sessions.models import MobilitySession, SessionOrigin, SessionType
 from ritpas.sessions.ocpi_schemas import MAX_TIME, ChargeReport, OcpiSession
 from ritpas.sessions.queries import IS_OPEN
-from ritpas.sessions.state_machine import UNCONFIRMED_PHASES
+from ritpas.sessions.state_machine import UNCONFIRMED_PHASES, Phase
 
 # Covers a charger that starts late, and the difference between its clock and ours.
 TIME_TOLERANCE = timedelta(minutes=5)
@@ -91,10 +91,16 @@ def find_by_evse_and_time(user: User, report: ChargeReport) -> MobilitySession |
     if isinstance(report, OcpiSession):
         # Two OCPI Sessions never share a MobilitySession: each needs its own STOP_SESSION.
         statement = statement.where(MobilitySession.reported_at.is_(None))
+    sessions = [
+        session for session in db.session.scalars(statement) if is_same_period(session, report)
+    ]
+    if report.end_date_time is None:
+        # A running session belongs to the retry that the user awaits, not to the failed attempt.
+        sessions = [
+            session for session in sessions if session.phase != Phase.START_FAILED
+        ] or sessions
     return min(
-        (session for session in db.session.scalars(statement) if is_same_period(session, report)),
-        key=lambda session: abs(session.started_at - report.start_date_time),
-        default=None,
+        sessions, key=lambda session: abs(session.started_at - report.start_date_time), default=None
     )
 
 
@@ -120,22 +126,28 @@ def create_reported_session(
 
 
 def find_report_user(operator: Operator, report: ChargeReport) -> User | None:
-    if session := find_by_session_id(report) or find_by_reference(operator, report):
+    """A known token decides who pays, but an OCPI Session keeps the user of its first version."""
+    session = find_by_session_id(report)
+    if session and isinstance(report, OcpiSession):
         return session.user
-    return find_user_by_token(report.cdr_token.uid, report.cdr_token.type)
+    if user := find_user_by_token(report.cdr_token.uid, report.cdr_token.type):
+        return user
+    session = session or find_by_reference(operator, report)
+    return session.user if session else None
 
 
 def resolve_session_id(operator: Operator, user: User, report: ChargeReport) -> UUID:
-    """Match the report to a session, or create one. The caller holds the user's row lock."""
-    if session := find_by_session_id(report):
-        return session.id
+    """Match the report to a session of `user`, or create one. The caller holds the user's lock."""
+    identified_session = find_by_session_id(report)
+    if identified_session and identified_session.user_id == user.id:
+        return identified_session.id
 
     session = find_by_reference(operator, report)
     # A repeated START_SESSION can start a second session under the same reference.
-    if session is None or has_other_session_id(session, report):
+    if session is None or session.user_id != user.id or has_other_session_id(session, report):
         session = find_by_evse_and_time(user, report)
     session = session or create_reported_session(operator, user, report)
-    if session.reported_at is None:
+    if identified_session is None and session.reported_at is None:
         session.party_country_code = report.country_code
         session.party_id = report.party_id
         session.operator_session_id = report.session_id or session.operator_session_id

@@ -10,7 +10,7 @@ from ritpas.core.database import db
 from ritpas.operators.models import Operator
 from ritpas.operators.outbound import find_endpoint_url, send_to_operator
 from ritpas.operators.urls import build_ocpi_url
-from ritpas.sessions.lifecycle import edit_session, end_session
+from ritpas.sessions.lifecycle import assume_end, edit_session
 from ritpas.sessions.models import FailureReason, MobilitySession, OperatorSession
 from ritpas.sessions.ocpi_schemas import OcpiCommandReply
 from ritpas.sessions.queries import list_session_ids
@@ -104,7 +104,7 @@ def apply_result(session_id: UUID, command: CommandType, command_id: UUID, resul
             return
         if command == CommandType.START_SESSION:
             session.apply_event(Event.FAIL_START, reason)
-        elif result == "UNKNOWN_SESSION" and session.phase in STOP_PHASES:
-            end_session(session)
+        elif result == "UNKNOWN_SESSION":
+            assume_end(session)
         else:
             session.apply_event(Event.FAIL_STOP, reason)

@@ -14,15 +14,19 @@ MAX_KWH = 1_000_000
 # The span fits Transaction.duration_seconds.
 MIN_START_TIME = datetime(2010, 1, 1, tzinfo=UTC)
 MAX_TIME = datetime(2075, 1, 1, tzinfo=UTC)
+# Operators send these values for an absent reference.
+PLACEHOLDER_IDS = ("", "#NA")
+
+
+def normalize_optional_id(value: str) -> str | None:
+    return None if value.upper() in PLACEHOLDER_IDS else value.upper()
+
 
 BoundedTimestamp = Annotated[OcpiTimestamp, Field(le=MAX_TIME)]
 Cost = Annotated[Decimal, Field(ge=-MAX_COST, le=MAX_COST)]
 Kwh = Annotated[Decimal, Field(ge=-MAX_KWH, le=MAX_KWH), AfterValidator(lambda kwh: round(kwh, 3))]
 UppercaseId = Annotated[OcpiId, AfterValidator(str.upper)]
-# Operators send an empty string for an absent reference.
-OptionalId = Annotated[
-    str | None, Field(max_length=255), AfterValidator(lambda value: value.upper() or None)
-]
+OptionalId = Annotated[str | None, Field(max_length=255), AfterValidator(normalize_optional_id)]
 
 
 class OcpiSessionStatus(StrEnum):

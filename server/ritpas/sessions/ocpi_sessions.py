@@ -9,11 +9,11 @@ from ritpas.core.database import atomic, db, lock_row, select_for_update
 from ritpas.operators.errors import OcpiError, OcpiStatus
 from ritpas.operators.models import Operator
 from ritpas.sessions.estimates import round_cents
-from ritpas.sessions.lifecycle import confirm_start, edit_session, end_session
+from ritpas.sessions.lifecycle import confirm_activity, confirm_start, edit_session, end_session
 from ritpas.sessions.matching import find_report_user, resolve_session_id
 from ritpas.sessions.models import FailureReason, MobilitySession, OperatorSession
 from ritpas.sessions.ocpi_schemas import OcpiSession, OcpiSessionPatch, OcpiSessionStatus
-from ritpas.sessions.state_machine import Event
+from ritpas.sessions.state_machine import Event, Phase
 
 MAX_PATCHED_PERIOD_COUNT = 500
 
@@ -89,7 +89,10 @@ def apply_status(session: MobilitySession, report: OcpiSession) -> None:
     match report.status:
         case OcpiSessionStatus.ACTIVE:
             confirm_start(session)
-        case OcpiSessionStatus.COMPLETED:
-            end_session(session, report.end_date_time or report.last_updated)
+            confirm_activity(session, report.last_updated)
+        case OcpiSessionStatus.COMPLETED if report.end_date_time is not None:
+            end_session(session, report.end_date_time)
+        case OcpiSessionStatus.COMPLETED if session.phase != Phase.ENDED:
+            end_session(session, report.last_updated)
         case OcpiSessionStatus.INVALID:
             session.apply_event(Event.INVALIDATE, FailureReason.INVALIDATED)

@@ -10,13 +10,20 @@ from sqlalchemy import and_, or_
 from ritpas.clients.apds import ParkingRequest
 from ritpas.clients.registry import get_clients
 from ritpas.core.clock import get_current_time
-from ritpas.core.database import db, release_connection
+from ritpas.core.database import release_connection
 from ritpas.sessions.billing import FinalCost, bill_final_cost
 from ritpas.sessions.exchange_rates import find_units_per_euro
-from ritpas.sessions.lifecycle import confirm_start, edit_session, end_session, request_stop
+from ritpas.sessions.lifecycle import (
+    assume_end,
+    confirm_start,
+    edit_session,
+    end_session,
+    load_current_session,
+    request_stop,
+)
 from ritpas.sessions.models import FailureReason, MobilitySession, SessionType
 from ritpas.sessions.queries import list_session_ids
-from ritpas.sessions.state_machine import Event, Phase
+from ritpas.sessions.state_machine import UNSETTLED_PHASES, Event, Phase
 
 logger = structlog.get_logger()
 
@@ -24,18 +31,28 @@ LATE_START_POLL_PERIOD = timedelta(hours=24)
 FEE_POLL_PERIOD = timedelta(days=60)
 
 
-def start_parking(session: MobilitySession) -> None:
+def build_parking_request(session: MobilitySession) -> ParkingRequest:
     assert session.location is not None
     assert session.license_plate is not None
     assert session.license_plate_country_code is not None
-    parking = ParkingRequest(
+    return ParkingRequest(
         session_id=session.id,
         zone_id=session.location.external_id,
         license_plate=session.license_plate,
         country_code=session.license_plate_country_code,
         started_at=session.started_at,
     )
-    is_registered = get_clients().apds.start_session(parking)
+
+
+def start_parking(session: MobilitySession) -> None:
+    apds = get_clients().apds
+    parking = build_parking_request(session)
+    has_right = apds.assign_right(parking)
+    # The start can be cancelled or time out during that request.
+    if load_current_session(session.id).phase != Phase.STARTING:
+        return
+    release_connection()
+    is_registered = has_right and apds.start_session(parking)
     with edit_session(session.id):
         if is_registered:
             confirm_start(session)
@@ -61,10 +78,13 @@ def stop_parking(session: MobilitySession) -> None:
     assert session.stop_requested_at is not None
     apds_session = get_clients().apds.stop_session(session.id, session.stop_requested_at)
     with edit_session(session.id):
-        if apds_session is not None and apds_session.actual_end is None:
+        if apds_session is None:
+            assume_end(session)
+        elif apds_session.actual_end is not None:
+            end_session(session, apds_session.actual_end)
+        else:
             session.apply_event(Event.FAIL_STOP, FailureReason.REFUSED)
             return
-        end_session(session, apds_session.actual_end if apds_session else None)
     settle_parking(session.id)
 
 
@@ -87,9 +107,10 @@ def sync_parking_session(session: MobilitySession) -> None:
             detect_late_start(session.id)
         case Phase.ACTIVE:
             detect_operator_end(session.id)
-        # A session that was closed without confirmation may still run at the operator.
-        case Phase.STOPPING | Phase.STOP_FAILED | Phase.ENDED:
+        case Phase.STOPPING | Phase.STOP_FAILED | Phase.END_ASSUMED:
             stop_parking(session)
+        case Phase.ENDED:
+            settle_parking(session.id)
 
 
 def poll_parking_sessions() -> None:
@@ -99,11 +120,10 @@ def poll_parking_sessions() -> None:
     awaits_operator = or_(
         phase == Phase.ACTIVE,
         and_(phase == Phase.START_FAILED, ended_at > now - LATE_START_POLL_PERIOD),
-        and_(phase == Phase.ENDED, ended_at > now - FEE_POLL_PERIOD),
+        and_(phase.in_(UNSETTLED_PHASES), ended_at > now - FEE_POLL_PERIOD),
     )
     for session_id in list_session_ids(MobilitySession.type == SessionType.PARK, awaits_operator):
-        session = db.session.get_one(MobilitySession, session_id, populate_existing=True)
         try:
-            sync_parking_session(session)
+            sync_parking_session(load_current_session(session_id))
         except (httpx.HTTPError, ValueError):
             logger.exception("parking_poll_failed", session_id=session_id)

@@ -22,6 +22,8 @@ class Phase(StrEnum):
     ACTIVE = "active"
     STOPPING = "stopping"
     STOP_FAILED = "stop_failed"
+    # Closed without the operator's confirmation, so the session may still be running.
+    END_ASSUMED = "end_assumed"
     ENDED = "ended"
     SETTLED = "settled"
     INVALIDATED = "invalidated"
@@ -32,6 +34,8 @@ class Event(StrEnum):
     FAIL_START = auto()
     REQUEST_STOP = auto()
     FAIL_STOP = auto()
+    ASSUME_END = auto()
+    REOPEN = auto()
     END = auto()
     SETTLE = auto()
     INVALIDATE = auto()
@@ -51,8 +55,17 @@ TRANSITIONS: dict[Phase, dict[Event, Phase]] = {
     },
     Phase.START_FAILED: {Event.CONFIRM_START: Phase.ACTIVE, **OPERATOR_OUTCOMES},
     Phase.ACTIVE: {Event.REQUEST_STOP: Phase.STOPPING, **OPERATOR_OUTCOMES},
-    Phase.STOPPING: {Event.FAIL_STOP: Phase.STOP_FAILED, **OPERATOR_OUTCOMES},
-    Phase.STOP_FAILED: {Event.REQUEST_STOP: Phase.STOPPING, **OPERATOR_OUTCOMES},
+    Phase.STOPPING: {
+        Event.FAIL_STOP: Phase.STOP_FAILED,
+        Event.ASSUME_END: Phase.END_ASSUMED,
+        **OPERATOR_OUTCOMES,
+    },
+    Phase.STOP_FAILED: {
+        Event.REQUEST_STOP: Phase.STOPPING,
+        Event.ASSUME_END: Phase.END_ASSUMED,
+        **OPERATOR_OUTCOMES,
+    },
+    Phase.END_ASSUMED: {Event.REOPEN: Phase.ACTIVE, **OPERATOR_OUTCOMES},
     Phase.ENDED: {Event.SETTLE: Phase.SETTLED, Event.INVALIDATE: Phase.INVALIDATED},
     Phase.INVALIDATED: {Event.SETTLE: Phase.SETTLED},
     Phase.SETTLED: {},
@@ -64,6 +77,7 @@ STATE_BY_PHASE = {
     Phase.ACTIVE: SessionState.ACTIVE,
     Phase.STOPPING: SessionState.STOPPING,
     Phase.STOP_FAILED: SessionState.FAILED,
+    Phase.END_ASSUMED: SessionState.ENDED,
     Phase.ENDED: SessionState.ENDED,
     Phase.SETTLED: SessionState.ENDED,
     Phase.INVALIDATED: SessionState.FAILED,
@@ -71,3 +85,4 @@ STATE_BY_PHASE = {
 
 OPEN_PHASES = (Phase.STARTING, Phase.ACTIVE, Phase.STOPPING, Phase.STOP_FAILED)
 UNCONFIRMED_PHASES = (Phase.STARTING, Phase.START_FAILED)
+UNSETTLED_PHASES = (Phase.END_ASSUMED, Phase.ENDED)

@@ -3,7 +3,6 @@ from uuid import UUID
 
 import structlog
 
-from ritpas.core.database import db
 from ritpas.core.outbox import outbox_task
 from ritpas.core.tasks import periodic_task
 from ritpas.sessions.lifecycle import (
@@ -11,12 +10,13 @@ from ritpas.sessions.lifecycle import (
     edit_session,
     enforce_deadlines,
     enqueue_command,
+    load_current_session,
 )
 from ritpas.sessions.models import MobilitySession, SessionType
 from ritpas.sessions.ocpi_commands import send_charging_command
 from ritpas.sessions.ocpi_pull import pull_sessions_and_cdrs
 from ritpas.sessions.parking_operator import poll_parking_sessions, sync_parking_session
-from ritpas.sessions.queries import RESPONSE_LOAD_OPTIONS, list_session_ids
+from ritpas.sessions.queries import list_session_ids
 from ritpas.sessions.state_machine import Phase
 
 logger = structlog.get_logger()
@@ -24,9 +24,7 @@ logger = structlog.get_logger()
 
 @outbox_task(SEND_COMMAND_TASK_NAME)
 def send_command(session_id: UUID, command_id: UUID) -> None:
-    # After a worker outage, a start that is past its deadline must not reach the operator.
-    enforce_deadlines(MobilitySession.id == session_id)
-    session = db.session.get_one(MobilitySession, session_id, options=RESPONSE_LOAD_OPTIONS)
+    session = load_current_session(session_id)
     if session.command_id != command_id:
         return
     if session.type == SessionType.CHARGE:

@@ -26,6 +26,8 @@ class FakeApdsClient(ApdsClient):
         self.drops_session_replies = False
         # When set, it answers every request except the one for a token.
         self.forced_response = None
+        # A handler takes no arguments, and replaces the reply if it returns one.
+        self.handler_by_path = {}
 
     def get_session_document(self, session_id):
         return self.documents_by_path.get(f"/sessions/{session_id}")
@@ -40,6 +42,9 @@ class FakeApdsClient(ApdsClient):
             return httpx.Response(401)
         if self.forced_response is not None:
             return self.forced_response
+        handler = self.handler_by_path.get(request.url.path)
+        if handler and (response := handler()):
+            return response
         if request.method == "GET":
             return self._get_document(request.url.path)
         return self._store_document(request)

@@ -81,6 +81,13 @@ def active_charging_id(charging_id, cpo):
 
 
 @pytest.fixture
+def ended_id(active_charging_id, cpo, advance_time):
+    advance_time(minutes=30)
+    cpo.push_session("COMPLETED", kwh=19.9)
+    return active_charging_id
+
+
+@pytest.fixture
 def rfid_cpo(operator, user):
     """The charge point operator's side of a session that `user` starts with the charge token."""
     return ChargeOperatorApi(operator, ActiveTokenFactory(user=user).uid)

@@ -25,6 +25,13 @@ def test_start_command_names_the_connector_and_the_session(charging_id, clients)
     assert command["authorization_reference"] == charging_id
 
 
+@pytest.mark.usefixtures("charging_id")
+def test_token_uid_of_the_start_command_fits_an_ocpp_id_tag(clients):
+    [command] = list_start_commands(clients)
+
+    assert len(command["token"]["uid"]) <= 20
+
+
 def test_accepted_command_does_not_activate_the_session(api, charging_id, cpo, clients):
     cpo.push_command_result(list_start_commands(clients)[0], "ACCEPTED")
     cpo.push_session("PENDING")
@@ -45,6 +52,18 @@ def test_ocpi_session_without_a_reference_matches_by_token_and_evse(api, chargin
     assert [pick_fields(item, "id", "state") for item in api.list_sessions()] == [
         (charging_id, "active")
     ]
+
+
+def test_ocpi_session_without_a_reference_prefers_the_retry_to_the_cancelled_start(
+    api, connector, charging_id, cpo, advance_time
+):
+    api.stop_session(charging_id)
+    advance_time(seconds=20)
+    retry_id = api.start_charging(connector).json["id"]
+
+    cpo.push_session("ACTIVE", authorization_reference=None, start_date_time="2027-03-10T10:00:05Z")
+
+    assert (api.get_state(charging_id), api.get_state(retry_id)) == ("failed", "active")
 
 
 def test_session_is_still_starting_after_59_seconds(api, charging_id, advance_time):

@@ -4,7 +4,12 @@ from ritpas.policies.models import Service
 from ritpas.policies.service import set_policy
 from ritpas.sessions.tasks import retry_failed_stops
 from tests.factories.accounts import build_policy_settings
-from tests.sessions.support import create_connector, list_stop_commands, pick_fields
+from tests.sessions.support import (
+    create_connector,
+    format_time_from_now,
+    list_stop_commands,
+    pick_fields,
+)
 from tests.support.outbox import deliver_outbox
 
 STOP_PATH = "/commands/STOP_SESSION"
@@ -158,3 +163,37 @@ def test_failed_stop_closes_24_hours_after_the_first_request(
     advance_time(hours=23, minutes=minutes)
 
     assert api.get_state(failed_stop_id) == expected_state
+
+
+def test_session_that_still_charges_after_24_hours_is_stopped_again(
+    api, failed_stop_id, cpo, clients, advance_time
+):
+    advance_time(hours=24)
+    advance_time(minutes=1)
+
+    cpo.patch_session(kwh=60)
+    deliver_outbox()
+
+    assert api.list_open_session_ids() == [failed_stop_id]
+    assert len(list_stop_commands(clients)) == 2
+
+
+@pytest.mark.parametrize(("seconds", "expected_state"), [(-1, "ended"), (1, "stopping")])
+def test_only_a_later_meter_update_overrules_an_unknown_session_reply(
+    api, failed_stop_id, cpo, clients, seconds, expected_state
+):
+    cpo.push_command_result(list_stop_commands(clients)[0], "UNKNOWN_SESSION")
+
+    cpo.patch_session(kwh=11, last_updated=format_time_from_now(seconds=seconds))
+
+    assert api.get_state(failed_stop_id) == expected_state
+
+
+def test_session_that_is_closed_twice_has_one_transaction(api, failed_stop_id, cpo, advance_time):
+    advance_time(hours=24)
+    advance_time(minutes=1)
+    cpo.patch_session(kwh=60)
+
+    cpo.push_session("COMPLETED", kwh=60)
+
+    assert api.list_transactions("sessionId", "amountCents") == [(failed_stop_id, 3720)]

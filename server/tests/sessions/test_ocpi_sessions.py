@@ -68,6 +68,14 @@ def test_patch_appends_each_charging_period_once(cpo):
     assert cpo.client.get(cpo.session_path).json["data"]["charging_periods"] == periods
 
 
+def test_null_in_a_patch_leaves_the_field_unchanged(api, charging_id, cpo):
+    cpo.push_session("ACTIVE", kwh=10)
+
+    cpo.patch_session(status="COMPLETED", id=None, kwh=None, cdr_token=None)
+
+    assert pick_fields(api.get_session(charging_id), "state", "kwh") == ("ended", 10)
+
+
 def test_put_replaces_the_charging_periods(cpo):
     cpo.push_session("ACTIVE", charging_periods=[build_period("10:00", POWER=50)])
 
@@ -107,6 +115,17 @@ def test_active_after_completed_does_not_reopen_the_session(api, charging_id, cp
     cpo.push_session("ACTIVE")
 
     assert pick_fields(api.get_session(charging_id), "state", "kwh") == ("ended", 10)
+
+
+def test_late_patch_does_not_prolong_a_completed_session(api, cpo, advance_time):
+    cpo.push_session("ACTIVE")
+    advance_time(minutes=30)
+    cpo.patch_session(status="COMPLETED")
+    advance_time(hours=5)
+
+    cpo.patch_session(total_cost={"excl_vat": 10})
+
+    assert api.list_transactions("durationSeconds") == [(1800,)]
 
 
 def test_invalid_session_fails_and_cannot_be_reopened(api, charging_id, cpo):

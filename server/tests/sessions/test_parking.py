@@ -47,6 +47,30 @@ def test_refused_start_fails(api, zone, apds):
     assert api.get_failure(session_id) == ("failed", "start", "refused")
 
 
+def test_start_fails_when_only_the_parking_right_is_refused(api, zone, apds):
+    apds.handler_by_path["/rights/assigned"] = lambda: httpx.Response(422)
+    session_id = api.start_parking(zone).json["id"]
+
+    deliver_outbox()
+
+    assert api.get_failure(session_id) == ("failed", "start", "refused")
+    assert apds.get_session_document(session_id) is None
+
+
+def test_start_is_not_sent_after_a_cancellation_during_the_request_for_the_right(api, zone, apds):
+    session_id = api.start_parking(zone).json["id"]
+
+    def cancel_start():
+        api.stop_session(session_id)
+
+    apds.handler_by_path["/rights/assigned"] = cancel_start
+
+    deliver_outbox()
+
+    assert apds.get_session_document(session_id) is None
+    assert api.get_failure(session_id) == ("failed", "start", "cancelled")
+
+
 def test_start_is_never_sent_after_it_timed_out(api, zone, apds, advance_time):
     apds.is_down = True
     session_id = api.start_parking(zone).json["id"]

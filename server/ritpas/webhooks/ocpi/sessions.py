@@ -1,7 +1,5 @@
 """The Sessions module, Receiver interface."""
 
-from typing import Any
-
 from apiflask import APIBlueprint
 from flask import Response
 
@@ -12,17 +10,12 @@ from ritpas.webhooks.ocpi.transport import (
     check_identifiers,
     get_current_operator,
     read_json_object,
+    read_patch_object,
 )
 
 SESSION_PATH = "/<country_code>/<party_id>/<path:session_id>"
 
 blueprint = APIBlueprint("sessions", __name__, enable_openapi=False)
-
-
-def read_session_body(country_code: str, party_id: str, session_id: str) -> dict[str, Any]:
-    body = read_json_object()
-    check_identifiers(body, country_code=country_code, party_id=party_id, id=session_id)
-    return body
 
 
 @blueprint.get(SESSION_PATH)
@@ -33,14 +26,16 @@ def get_ocpi_session(country_code: str, party_id: str, session_id: str) -> Respo
 
 @blueprint.put(SESSION_PATH)
 def put_ocpi_session(country_code: str, party_id: str, session_id: str) -> Response:
-    document = read_session_body(country_code, party_id, session_id)
+    document = read_json_object()
+    check_identifiers(document, country_code=country_code, party_id=party_id, id=session_id)
     ocpi_sessions.receive_session(get_current_operator(), document)
     return build_ocpi_response()
 
 
 @blueprint.patch(SESSION_PATH)
 def patch_ocpi_session(country_code: str, party_id: str, session_id: str) -> Response:
-    changes = read_session_body(country_code, party_id, session_id)
+    changes = read_patch_object()
+    check_identifiers(changes, country_code=country_code, party_id=party_id, id=session_id)
     key = build_object_key(country_code, party_id, session_id)
     ocpi_sessions.receive_session_patch(get_current_operator(), key, changes)
     return build_ocpi_response()
