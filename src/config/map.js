@@ -14,7 +14,7 @@ export const NEIGHBORHOOD_SPAN_DEGREES = 0.04;
 
 export const MAX_MARKER_COUNT = 150;
 
-export const SHEET_HANDLE_HEIGHT = 14;
+export const SHEET_HANDLE_HEIGHT = 17;
 
 /** How often visible availability and prices are fetched again. */
 export const LOCATION_POLLING_INTERVAL_MS = 20000;

@@ -171,3 +171,13 @@ test('a maps app that is not installed is reported', async () => {
 
   expect(screen.getByText(/Waze did not open/)).toBeOnTheScreen();
 });
+
+test('Pay with card opens the payment screen', async () => {
+  const { user } = await renderDetail(createGarage());
+
+  await pressControl(user, 'button', 'Pay with card');
+
+  expect(
+    screen.getByRole('heading', { name: 'Pay with card' }),
+  ).toBeOnTheScreen();
+});

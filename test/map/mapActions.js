@@ -4,7 +4,7 @@ import { advanceTime, renderApp, triggerEvent } from '../renderApp';
 
 const DEBOUNCE_MS = 300;
 
-export const getMap = () => within(screen.getByTestId('map-view'));
+const getMap = () => within(screen.getByTestId('map-view'));
 
 export const getMarker = name => getMap().getByRole('button', { name });
 

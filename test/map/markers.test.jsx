@@ -195,3 +195,12 @@ test('an area that failed to load loads on a retry', async () => {
 
   expect(listMarkerTitles()).toEqual(['Amsterdam', 'Eindhoven', 'Utrecht']);
 });
+
+test('markers refresh when the driver returns to the map', async () => {
+  const { api, user } = await renderApp({ tab: 'Card' });
+  api.state.locations = [createWash()];
+
+  await pressControl(user, 'tab', 'Map');
+
+  expect(listMarkerTitles()).toEqual(['Wasstraat De Meern']);
+});

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import {
   createChargeLocation,
   createFuelStation,
 } from '../fakeApi/mapFactories';
-import { advanceTime } from '../renderApp';
+import { advanceTime, triggerEvent } from '../renderApp';
 import {
   listMarkerTitles,
   listRowLabels,
@@ -87,4 +88,35 @@ test('the starting point can be changed', async () => {
   expect(
     screen.getByText('Choose a starting point for your route to Eindhoven.'),
   ).toBeOnTheScreen();
+});
+
+describe('on Android', () => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+  });
+
+  afterEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+  });
+
+  test('the back button closes the route', async () => {
+    const listenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+    const { user } = await renderMapInUtrecht();
+    await planRoute(user);
+    const [, handleBackPress] = listenerSpy.mock.lastCall;
+
+    await triggerEvent(handleBackPress);
+
+    expect(screen.getByRole('button', { name: 'Where to?' })).toBeOnTheScreen();
+  });
+
+  test('Navigate does not offer Apple Maps', async () => {
+    const { user } = await renderMapInUtrecht();
+    await planRoute(user);
+
+    await pressControl(user, 'button', 'Navigate');
+
+    expect(screen.getByText('Google Maps')).toBeOnTheScreen();
+    expect(screen.queryByText('Apple Maps')).toBeNull();
+  });
 });

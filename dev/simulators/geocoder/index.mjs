@@ -20,15 +20,14 @@ function findQueryError(query) {
 
 /** Photon's `GET /api`, on the towns and addresses of dev/geodata/. */
 export function createGeocoderSimulator() {
-  let searchIndex;
+  const searchIndex = loadSearchIndex();
 
   function searchFeatures({ query }, response) {
     const message = findQueryError(query);
     if (message) {
       return response.status(400).json({ message });
     }
-    // Built on first use, so that it does not delay the start of the stack.
-    searchIndex ??= loadSearchIndex();
+
     return response.json({
       type: 'FeatureCollection',
       features: searchIndex

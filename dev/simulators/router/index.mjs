@@ -33,11 +33,9 @@ function buildTrip(locations, { path, weight }) {
 
 /** Valhalla's `POST /route`, on the roads of dev/geodata/. */
 export function createRouterSimulator() {
-  let roadNetwork;
+  const roadNetwork = loadRoadNetwork();
 
   function findRoute(request, response) {
-    // Built on first use, so that it does not delay the start of the stack.
-    roadNetwork ??= loadRoadNetwork();
     const { locations } = request.body;
     const [start, end] = locations.map(roadNetwork.findVertex);
     if (!start || !end) {

@@ -35,5 +35,5 @@ export default function LocationList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SIZE.tabBarClearance },
+  content: { paddingTop: 10, paddingBottom: SIZE.tabBarClearance },
 });

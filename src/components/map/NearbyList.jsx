@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
   header: {
     gap: 8,
     paddingHorizontal: SIZE.screenPadding,
-    paddingTop: 6,
+
     paddingBottom: 2,
   },
 });

@@ -31,14 +31,23 @@ export default function NearbyPanel({ sheet, bbox, viewport, position }) {
   const isNearby =
     isPositionVisible && getBboxWidthMeters(bbox) <= MAX_NEARBY_WIDTH_METERS;
   const count = countLocations(viewport, bbox);
-  const title =
-    viewport.error && count === 0
-      ? t('nearby.notLoaded')
-      : t(isNearby ? 'nearby.countNearby' : 'nearby.countInView', {
-          count,
-          formattedCount: formatNumber(count),
-        });
   const isLoading = viewport.isLoading && count === 0;
+
+  function getTitle() {
+    // The list reaches beyond the visible map, so the count would not match it.
+    if (sheet.isOpen) {
+      return t(
+        isPositionVisible ? 'nearby.nearPosition' : 'nearby.nearMapCenter',
+      );
+    }
+    if (viewport.error && count === 0) {
+      return t('nearby.notLoaded');
+    }
+    return t(isNearby ? 'nearby.countNearby' : 'nearby.countInView', {
+      count,
+      formattedCount: formatNumber(count),
+    });
+  }
 
   function renderContent() {
     if (types.length === 0) {
@@ -64,7 +73,7 @@ export default function NearbyPanel({ sheet, bbox, viewport, position }) {
     <>
       <View onLayout={sheet.measureHeader} style={styles.header}>
         <Touchable
-          aria-label={isLoading ? t('nearby.loading') : title}
+          aria-label={isLoading ? t('nearby.loading') : getTitle()}
           aria-expanded={sheet.isOpen}
           onPress={sheet.toggleSheet}
           style={styles.title}
@@ -73,7 +82,7 @@ export default function NearbyPanel({ sheet, bbox, viewport, position }) {
             <Skeleton width={150} height={18} />
           ) : (
             <AppText variant="subheading" numberOfLines={2}>
-              {title}
+              {getTitle()}
             </AppText>
           )}
         </Touchable>

@@ -112,7 +112,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: SIZE.screenPadding,
-    paddingVertical: 6,
   },
   summary: {
     minHeight: SIZE.touchTarget,
