@@ -38,7 +38,10 @@ REFRESH_CONNECTOR_SUMMARIES = text("""
                 connectors.kw,
                 connectors.amperage,
                 connectors.tariff_ids
-            FROM evses JOIN connectors ON connectors.evse_id = evses.id
+            -- OFFSET 0 keeps this an index scan per EVSE. A plain join reads all connectors per
+            -- location while the tables have no statistics, as during the first pull.
+            FROM evses,
+                LATERAL (SELECT * FROM connectors WHERE evse_id = evses.id OFFSET 0) AS connectors
             WHERE evses.location_id = locations.id
                 AND evses.status IS NOT NULL
                 AND NOT evses.is_removed
