@@ -7,6 +7,8 @@ import {
 } from './sessionActions.mjs';
 import { expect, test as baseTest } from './support/fixtures.mjs';
 
+const CHARGING_MERCHANT_CATEGORY = '5552';
+
 const test = baseTest.extend({ user: provideDriver });
 
 const getButton = (page, name) =>
@@ -32,7 +34,11 @@ test('acceptance check 2: an exhausted budget refuses the start and creates no s
   const user = await backend.createDriver({
     limitCentsByService: { charge: 5000 },
   });
-  await backend.payWithCard(user, { service: 'charge', amountCents: 5000 });
+  await backend.payWithCard(user, {
+    service: 'garage',
+    merchant: { mcc: CHARGING_MERCHANT_CATEGORY },
+    amountCents: 5000,
+  });
   await app.open({ user });
   await openLocation(page, await findCharger(user));
 
@@ -62,7 +68,7 @@ test('acceptance check 3: a charging session goes from starting to active to end
   await getButton(page, 'Done').click();
   await app.openTab('Transactions');
 
-  await expect(getText(page, /\d kWh/)).toBeVisible();
+  await expect(getText(page, /\d\skWh/)).toBeVisible();
   expect((await user.api.get('/sessions')).items).toMatchObject([
     { state: 'ended' },
   ]);
