@@ -18,6 +18,19 @@ const compareLocations = (first, second) =>
   LOCATION_TYPES.indexOf(first.type) - LOCATION_TYPES.indexOf(second.type) ||
   (first.id < second.id ? -1 : 1);
 
+/** The cheapest stops come first. Then the types take turns, so that none loses all its labels. */
+function prioritizeStops(stops) {
+  const getRank = stop => {
+    const stopIndex = stops
+      .filter(({ type }) => type === stop.type)
+      .indexOf(stop);
+    return stop.isCheapest
+      ? -1
+      : (stopIndex + LOCATION_TYPES.indexOf(stop.type)) % 2;
+  };
+  return [...stops].sort((first, second) => getRank(first) - getRank(second));
+}
+
 function areOverlapping(first, second, degreesPerPoint) {
   const distanceX = Math.abs(first.lon - second.lon) / degreesPerPoint;
   const distanceY =
@@ -67,8 +80,7 @@ function isOnRoute(marker, { coordinates, corridorMeters, stops }) {
 export function layOutMarkers({ locations, clusters, route, degreesPerPoint }) {
   const stops = route?.stops ?? [];
   const locationMarkers = groupByCoordinate([
-    ...stops.filter(stop => stop.isCheapest),
-    ...[...stops].sort(compareLocations),
+    ...prioritizeStops(stops),
     ...[...locations].sort(compareLocations),
   ]);
   const hasStop = marker => stops.includes(marker.locations[0]);

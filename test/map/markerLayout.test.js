@@ -92,3 +92,21 @@ test('a marker under the pin of the destination becomes compact', () => {
     a: 'compact',
   });
 });
+
+test('overlapping fuel and charge stops take turns to keep their label', () => {
+  const stops = [
+    createStation('firstFuel', 5),
+    { ...createStation('firstCharge', 5.001), type: 'charge' },
+    createStation('secondFuel', 5.02),
+    { ...createStation('secondCharge', 5.021), type: 'charge' },
+  ];
+
+  expect(
+    getVariants(layOutAtCityScale({ route: { ...ROUTE, stops } })),
+  ).toEqual({
+    firstFuel: 'full',
+    firstCharge: 'compact',
+    secondFuel: 'compact',
+    secondCharge: 'full',
+  });
+});

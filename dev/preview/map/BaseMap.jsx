@@ -1,6 +1,6 @@
 import L from 'leaflet';
 import { useEffect, useRef, useState } from 'react';
-import { useColorScheme } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { loadBaseMapData, projectPoint } from './baseMapData';
 import { drawLabels } from './drawLabels';
 import { drawTerrain } from './drawTerrain';
@@ -41,7 +41,7 @@ function drawBaseMap({ canvas, map, data, palette }) {
 export default function BaseMap({ map }) {
   const canvasRef = useRef(null);
   const [data, setData] = useState(null);
-  const palette = PALETTES[useColorScheme()];
+  const palette = useTheme().dark ? PALETTES.dark : PALETTES.light;
 
   useEffect(() => {
     loadBaseMapData().then(setData);
