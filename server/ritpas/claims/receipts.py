@@ -1,14 +1,10 @@
 """A receipt's files in the file storage."""
 
-from threading import Lock
 from uuid import UUID, uuid4
 
 from ritpas.claims.images import ReceiptSize, convert_receipt
 from ritpas.clients.registry import get_clients
-from ritpas.core.threads import run_in_thread
-
-# A decoded photo takes tens of megabytes, so a process converts one at a time.
-conversion_lock = Lock()
+from ritpas.core.subprocesses import run_in_subprocess
 
 
 def get_receipt_path(receipt_id: UUID, size: ReceiptSize) -> str:
@@ -18,8 +14,7 @@ def get_receipt_path(receipt_id: UUID, size: ReceiptSize) -> str:
 
 def store_receipt(upload: bytes) -> UUID:
     """Store the re-encoded photo and its thumbnail, and return their new receipt ID."""
-    with conversion_lock:
-        content_by_size = run_in_thread(convert_receipt, upload)
+    content_by_size = run_in_subprocess(convert_receipt, upload)
     receipt_id = uuid4()
     for size, content in content_by_size.items():
         get_clients().file_storage.write_file(get_receipt_path(receipt_id, size), content)
