@@ -24,6 +24,23 @@ CONNECT_TIMEOUT_SECONDS = 5
 POOL_SIZE = 10
 AFTER_COMMIT_KEY = "after_commit_callbacks"
 
+# Both ends close a connection after 25 s without a sign of the other machine. With Linux's default
+# of two hours, a lost machine would keep its locks, and a failover would block the pool.
+CLIENT_KEEPALIVE_OPTIONS = {
+    "keepalives_idle": 10,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 25_000,
+}
+SESSION_SETTINGS = {
+    "tcp_keepalives_idle": 10,
+    "tcp_keepalives_interval": 5,
+    "tcp_keepalives_count": 3,
+    "tcp_user_timeout": 25_000,
+    "timezone": "UTC",
+    "jit": "off",
+}
+
 CONSTRAINT_NAMING_CONVENTION = {
     "pk": "pk_%(table_name)s",
     "fk": "fk_%(table_name)s_%(column_0_N_name)s",
@@ -64,6 +81,7 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 
 def configure_database(app: Flask, database_url: str, statement_timeout: timedelta) -> None:
     timeout_ms = statement_timeout // timedelta(milliseconds=1)
+    settings = SESSION_SETTINGS | {"statement_timeout": timeout_ms}
     app.config["SQLALCHEMY_DATABASE_URI"] = make_url(database_url).set("postgresql+psycopg")
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "pool_size": POOL_SIZE,
@@ -75,7 +93,8 @@ def configure_database(app: Flask, database_url: str, statement_timeout: timedel
         "hide_parameters": True,
         "connect_args": {
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "options": f"-c statement_timeout={timeout_ms} -c timezone=UTC -c jit=off",
+            "options": " ".join(f"-c {name}={value}" for name, value in settings.items()),
+            **CLIENT_KEEPALIVE_OPTIONS,
         },
     }
     db.init_app(app)

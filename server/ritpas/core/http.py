@@ -1,11 +1,13 @@
 """Limits and headers that apply to every request."""
 
+import json
 import re
 from typing import Any
 
-from flask import Flask, Response, request
+from flask import Flask, Request, Response, request
 from flask.json.provider import DefaultJSONProvider
 from pydantic_core import from_json
+from werkzeug.exceptions import RequestEntityTooLarge
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from ritpas.core.errors import MalformedRequestError
@@ -36,7 +38,19 @@ class StrictJsonProvider(DefaultJSONProvider):
         document = s.encode() if isinstance(s, str) else s
         if NUL_ESCAPE_PATTERN.search(document):
             raise ValueError("JSON strings must not contain U+0000")
-        return from_json(document, allow_inf_nan=False)
+        value = from_json(document, allow_inf_nan=False)
+        # The parser rounds 1e999 to infinity, for which the encoder raises ValueError.
+        json.dumps(value, allow_nan=False)
+        return value
+
+
+class SizeLimitedRequest(Request):
+    def get_data(self, *args: Any, **kwargs: Any) -> Any:
+        data = super().get_data(*args, **kwargs)
+        # Werkzeug truncates a chunked body at `max_content_length` instead of refusing it.
+        if self.content_length is None and len(data) == self.max_content_length:
+            raise RequestEntityTooLarge
+        return data
 
 
 def reject_nul_in_url() -> None:
@@ -51,6 +65,7 @@ def add_security_headers(response: Response) -> Response:
 
 def configure_http(app: Flask, trusted_proxy_count: int) -> None:
     app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
+    app.request_class = SizeLimitedRequest
     app.json = StrictJsonProvider(app)
     app.before_request(reject_nul_in_url)
     app.after_request(add_security_headers)

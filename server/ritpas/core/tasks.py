@@ -1,5 +1,6 @@
 """The Celery application and its periodic tasks."""
 
+import ssl
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import timedelta
@@ -78,5 +79,8 @@ def configure_celery(app: Flask, settings: Settings) -> None:
             for name, task in periodic_task_by_name.items()
         },
     )
+    if settings.redis_url.startswith("rediss://"):
+        # Unlike the other Redis clients, Celery verifies no certificate by default.
+        celery_app.conf.broker_use_ssl = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
     celery_app.set_default()
     app.extensions["celery"] = celery_app

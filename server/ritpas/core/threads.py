@@ -2,6 +2,7 @@
 
 from collections.abc import Callable
 from concurrent.futures import Future
+from threading import Lock
 from typing import ParamSpec, TypeVar
 
 from gevent import get_hub, spawn
@@ -9,6 +10,9 @@ from gevent.monkey import is_module_patched
 
 P = ParamSpec("P")
 ResultT = TypeVar("ResultT")
+
+# One call at a time bounds a worker's memory, and leaves the pool's other threads to DNS lookups.
+thread_lock = Lock()
 
 
 def is_gevent_worker() -> bool:
@@ -34,5 +38,6 @@ def run_in_thread(function: Callable[P, ResultT], *args: P.args, **kwargs: P.kwa
         except Exception as error:
             future.set_exception(error)
 
-    get_hub().threadpool.apply(resolve_future)
+    with thread_lock:
+        get_hub().threadpool.apply(resolve_future)
     return future.result()

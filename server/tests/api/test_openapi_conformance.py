@@ -1,5 +1,6 @@
 """Schemathesis sends valid and invalid requests to every operation, in process."""
 
+import os
 from pathlib import Path
 
 import pytest
@@ -22,6 +23,7 @@ from tests.factories.sessions import ActiveParkingSessionFactory, SavedLicensePl
 from tests.factories.transactions import TransactionFactory
 from tests.support.api_client import build_bearer_header
 
+EXAMPLE_COUNT = int(os.environ.get("SCHEMATHESIS_EXAMPLE_COUNT", "25"))
 CHECKS = [
     not_a_server_error,
     status_code_conformance,
@@ -54,7 +56,12 @@ def id_by_parameter(user):
 
 
 @schema.parametrize()
-@settings(max_examples=25, derandomize=True, deadline=None, suppress_health_check=list(HealthCheck))
+@settings(
+    max_examples=EXAMPLE_COUNT,
+    derandomize=True,
+    deadline=None,
+    suppress_health_check=list(HealthCheck),
+)
 def test_reply_is_no_server_error_and_matches_the_openapi_file(case, app, client, id_by_parameter):
     case.path_parameters = {name: id_by_parameter[name] for name in case.path_parameters}
     # Set on the schema, so that the follow-up requests of a check stay in process too.

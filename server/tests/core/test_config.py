@@ -1,3 +1,5 @@
+import subprocess
+import sys
 from pathlib import Path
 
 import pytest
@@ -5,7 +7,8 @@ from dotenv import dotenv_values
 
 from ritpas.core.config import load_settings
 
-DEV_ENV_PATH = Path(__file__).parents[3] / "dev" / "dev.env"
+SERVER_DIRECTORY = Path(__file__).parents[2]
+DEV_ENV_PATH = SERVER_DIRECTORY.parent / "dev" / "dev.env"
 
 
 @pytest.fixture(autouse=True)
@@ -43,3 +46,13 @@ def test_public_url_must_use_https(monkeypatch):
 
     with pytest.raises(SystemExit, match=r"PUBLIC_URL: .*https"):
         load_settings()
+
+
+def test_gunicorn_exits_on_a_weak_secret(monkeypatch):
+    monkeypatch.setenv("JWT_SECRET_KEY", "changeme")
+    command = [sys.executable, "-m", "gunicorn", "--bind=127.0.0.1:0"]
+
+    result = subprocess.run(command, cwd=SERVER_DIRECTORY, capture_output=True, timeout=120)
+
+    assert result.returncode != 0
+    assert b"Invalid configuration. JWT_SECRET_KEY" in result.stderr

@@ -29,6 +29,7 @@ def test_invalid_input_names_each_field(anonymous_client):
         pytest.param(rb'{"name": "a\u0000b"}', id="NUL"),
         pytest.param(rb'{"name": "\ud800"}', id="lone surrogate"),
         pytest.param(b'{"name": NaN}', id="NaN"),
+        pytest.param(b'{"name": -1e999}', id="float overflow"),
         pytest.param(b'{"name": ' + b"9" * 50_000 + b"}", id="huge number"),
         pytest.param(b"[" * 20_000 + b"]" * 20_000, id="deep nesting"),
     ],
@@ -51,6 +52,18 @@ def test_body_over_64_kb_returns_413(client):
     response = client.patch("/me", json={"name": "a" * 70_000})
 
     assert (response.status_code, response.json["code"]) == (413, "request_too_large")
+
+
+@pytest.mark.parametrize(("padding_size", "expected_status"), [(60_000, 200), (70_000, 413)])
+def test_chunked_body_has_the_same_limit(client, padding_size, expected_status):
+    response = client.patch(
+        "/me",
+        data='{"name": "Sanne"}' + " " * padding_size,
+        content_type="application/json",
+        environ_overrides={"HTTP_TRANSFER_ENCODING": "chunked", "wsgi.input_terminated": True},
+    )
+
+    assert response.status_code == expected_status
 
 
 def test_replies_must_not_be_cached(client):
