@@ -166,7 +166,8 @@ class ApdsClient:
             return session
 
         ended_document = add_actual_end(document, ended_at)
-        ended_document["segments"][-1] = add_actual_end(document["segments"][-1], ended_at)
+        if segments := document.get("segments"):
+            ended_document["segments"] = [*segments[:-1], add_actual_end(segments[-1], ended_at)]
         if self._write_document("PUT", path, ended_document):
             return ApdsSession.model_validate(ended_document)
         return self.fetch_session(session_id)

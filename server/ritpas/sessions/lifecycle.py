@@ -139,9 +139,3 @@ def assume_end(session: MobilitySession) -> None:
     if session.apply_event(Event.ASSUME_END):
         assert session.stop_requested_at is not None
         session.ended_at = max(session.stop_requested_at, session.started_at)
-
-
-def confirm_activity(session: MobilitySession, reported_at: datetime) -> None:
-    """Reopen a session that is reported as running after its assumed end, and stop it again."""
-    if reported_at > session.state_changed_at and session.apply_event(Event.REOPEN):
-        request_stop(session)

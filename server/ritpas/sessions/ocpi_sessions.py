@@ -5,15 +5,16 @@ from typing import Any
 
 from sqlalchemy.dialects.postgresql import insert
 
+from ritpas.charge_tokens.ocpi_tokens import find_ocpi_token
 from ritpas.core.database import atomic, db, lock_row, select_for_update
 from ritpas.operators.errors import OcpiError, OcpiStatus
 from ritpas.operators.models import Operator
 from ritpas.sessions.estimates import round_cents
-from ritpas.sessions.lifecycle import confirm_activity, confirm_start, edit_session, end_session
+from ritpas.sessions.lifecycle import confirm_start, edit_session, end_session, request_stop
 from ritpas.sessions.matching import find_report_user, resolve_session_id
 from ritpas.sessions.models import FailureReason, MobilitySession, OperatorSession
 from ritpas.sessions.ocpi_schemas import OcpiSession, OcpiSessionPatch, OcpiSessionStatus
-from ritpas.sessions.state_machine import Event, Phase
+from ritpas.sessions.state_machine import UNCONFIRMED_PHASES, Event, Phase
 
 MAX_PATCHED_PERIOD_COUNT = 500
 
@@ -85,11 +86,28 @@ def copy_meter_values(session: MobilitySession, operator: Operator, report: Ocpi
         session.operator_cost_cents = round_cents(gross_cents)
 
 
+def was_token_blocked_at_start(report: OcpiSession) -> bool:
+    match = find_ocpi_token(report.cdr_token.uid, report.cdr_token.type)
+    if match is None or match.token.valid:
+        return False
+    return match.token.last_updated <= report.start_date_time
+
+
+def apply_active_status(session: MobilitySession, report: OcpiSession) -> None:
+    if session.phase in UNCONFIRMED_PHASES:
+        confirm_start(session)
+        # A charger that is offline or has cached an approval starts without asking.
+        if was_token_blocked_at_start(report):
+            request_stop(session)
+    elif session.phase == Phase.END_ASSUMED and report.last_updated > session.state_changed_at:
+        session.apply_event(Event.REOPEN)
+        request_stop(session)
+
+
 def apply_status(session: MobilitySession, report: OcpiSession) -> None:
     match report.status:
         case OcpiSessionStatus.ACTIVE:
-            confirm_start(session)
-            confirm_activity(session, report.last_updated)
+            apply_active_status(session, report)
         case OcpiSessionStatus.COMPLETED if report.end_date_time is not None:
             end_session(session, report.end_date_time)
         case OcpiSessionStatus.COMPLETED if session.phase != Phase.ENDED:

@@ -138,10 +138,11 @@ def test_blocked_token_still_identifies_its_user(user, token):
     assert find_user_by_token("04a1b2c3", "RFID") == user
 
 
-def test_list_has_only_the_shipped_tokens(operator_client, token):
+@pytest.mark.parametrize("url", [TOKENS_URL, f"{TOKENS_URL}/"])
+def test_list_has_only_the_shipped_tokens(operator_client, token, url):
     RequestedTokenFactory()
 
-    assert list_uids(operator_client.get(TOKENS_URL)) == ["04A1B2C3"]
+    assert list_uids(operator_client.get(url)) == ["04A1B2C3"]
 
 
 def test_list_is_paged_by_the_link_header(operator_client):

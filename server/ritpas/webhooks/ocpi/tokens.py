@@ -43,7 +43,7 @@ def list_calling_parties() -> list[OperatorParty]:
     return senders or parties
 
 
-@blueprint.get("")
+@blueprint.get("", strict_slashes=False)
 def list_tokens() -> Response:
     query = TokenListQuery.model_validate(request.args.to_dict())
     tokens, total_count = list_rfid_tokens(query)
