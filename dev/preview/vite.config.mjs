@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { defineConfig } from 'vite';
+import { createLogger, defineConfig } from 'vite';
 
 // Libraries ship their browser builds as `.web.js` files, and JSX in `.js` files.
 const extensions = ['.web.js', '.mjs', '.js', '.jsx', '.json'];
@@ -17,10 +17,24 @@ function createProxyEntry(prefix, target) {
   };
 }
 
+/** Closing a page resets its socket, which the proxy would log as an error. */
+function createFilteredLogger() {
+  const logger = createLogger('warn');
+  return {
+    ...logger,
+    error(message, options) {
+      if (!['ECONNRESET', 'EPIPE'].includes(options?.error?.code)) {
+        logger.error(message, options);
+      }
+    },
+  };
+}
+
 export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   cacheDir: path.join(import.meta.dirname, '../.cache/vite'),
   logLevel: 'warn',
+  customLogger: createFilteredLogger(),
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions,

@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { build, preview } from 'vite';
+import { isAvailable } from '../../../dev/stack/availability.mjs';
 import { createTestStack } from '../../../dev/stack/createTestStack.mjs';
 import {
   TEST_STACK_FILE,
@@ -10,9 +11,10 @@ import {
 } from '../../../dev/stack/paths.mjs';
 
 async function getStack() {
-  if (existsSync(TEST_STACK_FILE)) {
-    console.log(`Using the running stack of ${TEST_STACK_FILE}.`);
-    const env = JSON.parse(readFileSync(TEST_STACK_FILE, 'utf8'));
+  const env =
+    existsSync(TEST_STACK_FILE) && JSON.parse(readFileSync(TEST_STACK_FILE));
+  if (env && (await isAvailable(`${env.PUBLIC_URL}/health`))) {
+    console.log(`Using the running test stack at ${env.PUBLIC_URL}.`);
     return { env, start: async () => {}, stop: async () => {} };
   }
   return createTestStack(process.stdout);

@@ -1,0 +1,2 @@
+export const pressButton = (page, name) =>
+  page.getByRole('button', { name, exact: true }).click();
