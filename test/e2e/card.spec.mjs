@@ -1,8 +1,7 @@
 import { openPayWithCard } from './cardActions.mjs';
+import { pressButton } from './support/actions.mjs';
 import { expect, test } from './support/fixtures.mjs';
 
-const pressButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
 const getTokenProgress = page =>
   page.getByRole('progressbar', { name: 'Charge token' });
 

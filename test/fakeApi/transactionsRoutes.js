@@ -1,10 +1,11 @@
 import { createId } from './createId';
 import { FakeApiError } from './FakeApiError';
 
-const DEFAULT_PAGE_SIZE = 50;
-
 /** `transactions` is in the API's order: newest first. */
-export const createState = () => ({ transactions: [] });
+export const createState = () => ({
+  transactions: [],
+  transactionPageSize: 50,
+});
 
 export const createTransaction = overrides => ({
   id: createId(),
@@ -60,7 +61,7 @@ function getMonthTotal(transactions, budgetMonth) {
 export const handlers = {
   listTransactions({
     state,
-    query: { service, cursor, limit = DEFAULT_PAGE_SIZE },
+    query: { service, cursor, limit = state.transactionPageSize },
   }) {
     const matches = state.transactions.filter(
       item => !service || item.service === service,

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildClaim } from '../fakeApi/claimsRoutes';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { addTransaction } from '../fakeApi/transactionsRoutes';
 import { pressControl } from '../map/mapActions';
@@ -66,6 +67,18 @@ test('shows the address, with the country when it is abroad', async () => {
 
   expect(screen.getByText('Noorderlaan 8')).toBeOnTheScreen();
   expect(screen.getByText('Antwerpen, BE')).toBeOnTheScreen();
+});
+
+test('shows the receipt of a claim', async () => {
+  const api = createFakeApi();
+  api.state.claims = [buildClaim()];
+
+  await openTransaction(
+    { service: 'expense', source: 'expense', claimId: api.state.claims[0].id },
+    api,
+  );
+
+  expect(await screen.findByLabelText('View receipt')).toBeOnTheScreen();
 });
 
 test('shows the budget that is left this month', async () => {

@@ -1,8 +1,7 @@
 import { openPayWithCard } from '../../../test/e2e/cardActions.mjs';
+import { pressButton } from '../../../test/e2e/support/actions.mjs';
 import { expect, scene } from '../scene.mjs';
 
-const pressButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
 const pressAddToWallet = page =>
   page.getByRole('button', { name: 'wallet' }).click();
 

@@ -1,3 +1,4 @@
+import { pressButton } from '../../../test/e2e/support/actions.mjs';
 import { expect, scene } from '../scene.mjs';
 
 const DETAIL_PATH = /^\/transactions\/./;
@@ -8,8 +9,6 @@ const LONG_NAME =
 const openTab = ({ app, t }) => app.openTab(t('common:tabs.Transactions'));
 const getRows = page =>
   page.getByTestId('transaction-list').getByRole('button', { name: /€/ });
-const pressButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
 
 async function openSeededList(
   { app, backend, page, t },

@@ -20,8 +20,11 @@ export default function BlockCardSwitch({ card }) {
   const [toggleBlock, { error, isLoading }] = isBlocked
     ? unblockMutation
     : blockMutation;
+  const [, previousToggle] = isBlocked ? blockMutation : unblockMutation;
 
   async function handleValueChange() {
+    // Its reply may have been lost, and that error must not return with the old status.
+    previousToggle.reset();
     const result = await toggleBlock();
     haptics.triggerFeedback(result.error ? 'error' : 'success');
   }
