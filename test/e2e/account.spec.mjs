@@ -1,12 +1,10 @@
 import { findLocation, getMarkers, moveMap } from './mapActions.mjs';
+import { pressButton } from './support/actions.mjs';
 import { expect, test } from './support/fixtures.mjs';
 
 const NEW_PASSWORD = 'a longer sentence';
 const UTRECHT_CENTER = { lat: 52.0876, lon: 5.106, spanDegrees: 0.015 };
 const ANTWERP_CENTER = { lat: 51.22, lon: 4.4, spanDegrees: 0.05 };
-
-const pressButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).click();
 
 const fillField = (page, label, text) =>
   page.getByRole('textbox', { name: label, exact: true }).fill(text);
