@@ -1,5 +1,7 @@
+import json
 from datetime import UTC, datetime
 
+import httpx
 import pytest
 
 from ritpas.locations.tasks import pull_changed_locations
@@ -53,6 +55,16 @@ def test_pull_skips_an_invalid_or_foreign_object(run_command, peer, document):
     peer.objects_by_module["locations"].insert(0, document)
 
     assert "locations: 1, skipped: 1" in run_command("locations", "pull").output
+
+
+def test_infinite_number_in_an_unread_field_does_not_fail_the_page(run_command, peer, client):
+    envelope = {"status_code": 1000, "data": [build_location(extension="INFINITE")]}
+    body = json.dumps(envelope).replace('"INFINITE"', "1e999")
+    peer.set_handler("GET", "/locations", lambda _request: httpx.Response(200, text=body))
+
+    run_command("locations", "pull")
+
+    assert client.get(DETAIL_URL).status_code == 200
 
 
 def test_newest_of_two_versions_in_one_page_is_stored(run_command, peer, client):
