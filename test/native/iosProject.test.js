@@ -45,9 +45,12 @@ test('opens the custom scheme', () => {
   expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual(['ritpas']);
 });
 
-test('claims universal links for the configured host', () => {
+test('claims universal links and saved passwords for the configured host', () => {
   expect(readPlist('Ritpas.entitlements')).toMatchObject({
-    'com.apple.developer.associated-domains': ['applinks:$(APP_LINK_HOST)'],
+    'com.apple.developer.associated-domains': [
+      'applinks:$(APP_LINK_HOST)',
+      'webcredentials:$(APP_LINK_HOST)',
+    ],
   });
 });
 
