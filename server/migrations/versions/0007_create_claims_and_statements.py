@@ -1,4 +1,4 @@
-"""Create the tables of claims and statements."""
+"""Create the tables of claims, repayments and statements."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -49,6 +49,25 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "repayment_batches",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_repayment_batches")),
+    )
+    op.create_table(
+        "repayments",
+        sa.Column("claim_id", sa.Uuid(), nullable=False),
+        sa.Column("batch_name", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["batch_name"], ["repayment_batches.name"], name=op.f("fk_repayments_batch_name")
+        ),
+        sa.ForeignKeyConstraint(
+            ["claim_id"], ["expense_claims.id"], name=op.f("fk_repayments_claim_id")
+        ),
+        sa.PrimaryKeyConstraint("claim_id", name=op.f("pk_repayments")),
+    )
+    op.create_index(op.f("ix_repayments_batch_name"), "repayments", ["batch_name"], unique=False)
+    op.create_table(
         "statements",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -72,4 +91,6 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("statements")
+    op.drop_table("repayments")
+    op.drop_table("repayment_batches")
     op.drop_table("expense_claims")

@@ -1,17 +1,18 @@
+import json
 from typing import BinaryIO
 from uuid import UUID
 
 import click
 from flask.cli import AppGroup
 
-from ritpas.claims import queries, review
+from ritpas.claims import queries, repayments, review
 from ritpas.claims.models import ExpenseClaim
 from ritpas.claims.receipts import read_receipt
 from ritpas.claims.schemas import RejectClaimRequest
 from ritpas.core.commands import report_errors
 from ritpas.core.database import db
 
-command_group = AppGroup("claims", help="Review expense claims.")
+command_group = AppGroup("claims", help="Review and repay expense claims.")
 
 
 def format_claim(claim: ExpenseClaim) -> str:
@@ -69,3 +70,40 @@ def reject_claim(claim_id: UUID, reason: str) -> None:
     """Reject a submitted claim, and release its amount from the budget."""
     review.reject_claim(claim_id, RejectClaimRequest(reason=reason).reason)
     click.echo(f"Rejected claim {claim_id}")
+
+
+@command_group.command("export-repayments")
+@click.argument("batch_name")
+def export_repayments(batch_name: str) -> None:
+    """Print the claims to repay as JSON Lines.
+
+    A new BATCH_NAME takes every approved claim that is in no batch yet. An existing one prints its
+    claims again.
+    """
+    if not repayments.create_repayment_batch(batch_name):
+        click.echo(f"Batch {batch_name!r} was exported before. Do not transfer it twice.", err=True)
+    for claim in repayments.list_batch_claims(batch_name):
+        record = {
+            "claimId": str(claim.id),
+            "amountCents": claim.amount_cents,
+            "date": claim.date.isoformat(),
+            "userId": str(claim.user_id),
+            "name": claim.user.name,
+            "email": claim.user.email,
+            "companyId": str(claim.user.company_id),
+            "companyName": claim.user.company_name,
+        }
+        click.echo(json.dumps(record))
+
+
+@command_group.command("list-batches")
+def list_repayment_batches() -> None:
+    """Print the repayment batches and their totals as JSON Lines, oldest first."""
+    for name, created_at, claim_count, total_cents in repayments.list_batch_totals():
+        record = {
+            "name": name,
+            "createdAt": created_at.isoformat(),
+            "claimCount": claim_count,
+            "totalCents": total_cents,
+        }
+        click.echo(json.dumps(record))

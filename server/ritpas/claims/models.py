@@ -68,3 +68,21 @@ class ExpenseClaim(Base):
     @property
     def receipt_uri(self) -> str | None:
         return f"/claims/{self.id}/receipt" if self.receipt_id else None
+
+
+class RepaymentBatch(Base):
+    """One payment run of the provider. Its claims never change after its creation."""
+
+    __tablename__ = "repayment_batches"
+
+    name: Mapped[str] = mapped_column(primary_key=True)
+    created_at: Mapped[CreationTime]
+
+
+class Repayment(Base):
+    """The primary key allows an approved claim in only one batch."""
+
+    __tablename__ = "repayments"
+
+    claim_id: Mapped[UUID] = mapped_column(ForeignKey("expense_claims.id"), primary_key=True)
+    batch_name: Mapped[str] = mapped_column(ForeignKey("repayment_batches.name"), index=True)

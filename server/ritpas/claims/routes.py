@@ -7,6 +7,7 @@ from flask import Response, request
 
 from ritpas.accounts.authentication import get_current_user, get_current_user_key, linked_user_auth
 from ritpas.claims import queries, service
+from ritpas.claims.duplicates import find_duplicate
 from ritpas.claims.errors import ReceiptTooLargeError
 from ritpas.claims.receipts import read_receipt
 from ritpas.claims.schemas import (
@@ -82,7 +83,7 @@ def get_claim_totals() -> ClaimTotalsResponse:
 @blueprint.output(DuplicateCheckResponse)
 def check_duplicate_claim(query: DuplicateQuery) -> DuplicateCheckResponse:
     """Check whether the user has a payment or a claim with this amount on this date."""
-    return queries.find_duplicate(get_current_user(), query)
+    return find_duplicate(get_current_user(), query)
 
 
 @blueprint.get("/<uuid:claim_id>")

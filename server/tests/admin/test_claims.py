@@ -34,6 +34,14 @@ def test_list_marks_a_claim_that_matches_a_card_payment(user, admin_client, clai
     assert claim["isPossibleDuplicate"] is True
 
 
+def test_second_page_continues_after_the_cursor(user, admin_client, claim_id):
+    newer_claim = create_submitted_claim(UserFactory(company=user.company))
+
+    [claim] = admin_client.get(f"/admin/claims?cursor={newer_claim.id}").json["items"]
+
+    assert claim["id"] == str(claim_id)
+
+
 def test_list_executes_two_queries(user, admin_client):
     for _ in range(3):
         create_submitted_claim(UserFactory(company=user.company))

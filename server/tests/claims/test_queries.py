@@ -56,12 +56,29 @@ def test_list_executes_two_queries(user, client):
     assert len(statements) == 2
 
 
-def test_claim_of_another_user_is_invisible(user, client):
-    claim = create_submitted_claim(UserFactory(company=user.company))
+def test_list_omits_the_claims_of_a_colleague(user, client):
+    create_submitted_claim(UserFactory(company=user.company))
 
     assert client.get("/claims").json["items"] == []
+
+
+def test_claim_of_a_colleague_is_not_found(user, client):
+    claim = create_submitted_claim(UserFactory(company=user.company))
+
     assert client.get(f"/claims/{claim.id}").status_code == 404
+
+
+def test_claim_of_a_colleague_is_not_a_duplicate(user, client):
+    create_submitted_claim(UserFactory(company=user.company))
+
     assert check_duplicate(client)["duplicateOf"] is None
+
+
+def test_cursor_of_another_user_reveals_nothing_of_that_claim(user, client):
+    create_submitted_claim(user, date="2027-01-02")
+    other_claim = create_submitted_claim(UserFactory(), date="2027-01-09")
+
+    assert client.get(f"/claims?cursor={other_claim.id}").json["items"] == []
 
 
 def test_totals_cover_open_claims_and_approvals_of_this_month(user, client, time_machine):
@@ -98,7 +115,7 @@ def test_card_payment_is_a_duplicate_on_its_amsterdam_date(user, client):
     assert result == {"duplicateOf": "payment", "merchantName": "Tankpunt De Lucht"}
 
 
-def test_declined_payment_and_rejected_claim_are_no_duplicates(user, client):
+def test_declined_payment_and_rejected_claim_are_not_duplicates(user, client):
     TransactionFactory(user_id=user.id, amount_cents=1250, status="declined")
     create_rejected_claim(user)
 
