@@ -1,13 +1,16 @@
 """Private files in the storage that FILE_STORAGE_URL names: a directory, or any fsspec URL."""
 
+import os
 from collections.abc import Iterator
 from contextlib import suppress
 from posixpath import dirname
 from typing import BinaryIO, cast
 
 from fsspec.core import url_to_fs
+from fsspec.implementations.local import LocalFileSystem
 
 from ritpas.core.config import Settings
+from ritpas.core.threads import run_in_thread
 
 CHUNK_BYTES = 256 * 1024
 
@@ -25,8 +28,12 @@ class FileStorageClient:
         return cast(BinaryIO, self._file_system.open(absolute_path, "wb"))
 
     def write_file(self, path: str, content: bytes) -> None:
+        """The content survives a power failure, as the database row that refers to it does."""
         with self.create_file(path) as file:
             file.write(content)
+            if isinstance(self._file_system, LocalFileSystem):
+                file.flush()
+                run_in_thread(os.fsync, file.fileno())
 
     def read_file(self, path: str) -> bytes:
         return cast(bytes, self._file_system.cat_file(self._get_absolute_path(path)))
