@@ -1,6 +1,6 @@
 """Changes to a user's own account."""
 
-from sqlalchemy import delete
+from sqlalchemy import delete, select
 
 from ritpas.accounts.auth_sessions import revoke_auth_sessions
 from ritpas.accounts.errors import AccountDeactivatedError, IncorrectPasswordError
@@ -9,6 +9,7 @@ from ritpas.accounts.passwords import hash_password, verify_password
 from ritpas.accounts.schemas import SetPasswordRequest, UpdateUserRequest
 from ritpas.core.clock import get_current_time
 from ritpas.core.database import atomic, db, lock_row, release_connection
+from ritpas.core.errors import UnauthenticatedError
 from ritpas.core.realtime import CacheTag, publish_invalidation
 
 
@@ -46,6 +47,9 @@ def change_password(auth_session: AuthSession, passwords: SetPasswordRequest) ->
 
     with atomic():
         lock_active_user(user)
+        # Another device's password change may have revoked this one during hashing.
+        if db.session.scalar(select(AuthSession.id).filter_by(id=auth_session.id)) is None:
+            raise UnauthenticatedError
         user.password_hash = password_hash
         auth_session.password_reset_expires_at = None
         revoke_auth_sessions(AuthSession.user_id == user.id, AuthSession.id != auth_session.id)

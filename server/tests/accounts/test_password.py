@@ -1,10 +1,12 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 
 from ritpas.core.clock import get_current_time
 from tests.factories.accounts import PASSWORD, UserFactory
 from tests.support.api_client import build_bearer_header, create_signed_in_client
+from tests.support.concurrency import run_concurrently
 
 RESET_BODY = {"newPassword": "a brand new password"}
 CHANGE_BODY = {"currentPassword": PASSWORD, **RESET_BODY}
@@ -53,6 +55,16 @@ def test_change_revokes_only_the_other_devices(user, client):
 
     assert other_device.get("/me").status_code == 401
     assert client.get("/me").status_code == 200
+
+
+def test_one_of_two_concurrent_changes_succeeds(user, client):
+    devices = [client, create_signed_in_client(user)]
+
+    responses = run_concurrently(
+        [partial(device.put, "/me/password", json=CHANGE_BODY) for device in devices]
+    )
+
+    assert sorted(response.status_code for response in responses) == [204, 401]
 
 
 def test_change_revokes_unused_links(client, request_code, redeem_code):
