@@ -61,6 +61,10 @@ class User(Base):
         return self.deactivated_at is None
 
     @property
+    def is_deleted(self) -> bool:
+        return self.email is None
+
+    @property
     def has_password(self) -> bool:
         return self.password_hash is not None
 

@@ -20,7 +20,7 @@ from ritpas.policies.schemas import PolicySettings
 
 def get_company_user(admin: User, user_id: UUID) -> User:
     user = db.session.get(User, user_id)
-    if user is None or user.company_id != admin.company_id:
+    if user is None or user.is_deleted or user.company_id != admin.company_id:
         raise NotFoundError
     return user
 

@@ -50,3 +50,9 @@ def test_admin_cannot_deactivate_their_own_account(admin, admin_client):
     response = admin_client.post(f"/admin/users/{admin.id}/deactivate")
 
     assert response.json["code"] == "self_deactivation"
+
+
+def test_deleted_account_is_not_found(user, admin_client):
+    delete_account(user)
+
+    assert admin_client.post(f"/admin/users/{user.id}/deactivate").status_code == 404
