@@ -7,10 +7,15 @@ from email.message import EmailMessage
 from email.utils import formataddr, formatdate, make_msgid
 from urllib.parse import unquote, urlsplit
 
+import structlog
+
 from ritpas.core.config import LOOPBACK_HOSTS, Settings
+
+logger = structlog.get_logger()
 
 SMTP_TIMEOUT_SECONDS = 10
 SMTP_SUBMISSION_PORT = 587
+MIN_PERMANENT_REPLY_CODE = 500
 
 
 @dataclass(frozen=True)
@@ -29,6 +34,17 @@ class MailClient:
         self._sender = settings.mail_sender
 
     def send_email(self, email: Email) -> None:
+        """Drop `email` if its recipient is refused permanently, since a retry cannot succeed."""
+        try:
+            self._submit_email(email)
+        except smtplib.SMTPRecipientsRefused as error:
+            reply_code, _ = error.recipients[email.recipient]
+            if reply_code < MIN_PERMANENT_REPLY_CODE:
+                # The original error contains the address, and errors are logged.
+                raise smtplib.SMTPException(f"Recipient refused: {reply_code=}") from None
+            logger.warning("email_recipient_refused", reply_code=reply_code)
+
+    def _submit_email(self, email: Email) -> None:
         with self._open_connection() as connection:
             if self._url.scheme == "smtp" and self._url.hostname not in LOOPBACK_HOSTS:
                 connection.starttls(context=ssl.create_default_context())
