@@ -27,8 +27,9 @@ def show_sign_in_page() -> str:
 @blueprint.get("/.well-known/apple-app-site-association")
 def get_apple_site_association() -> Response:
     app_id = get_settings().ios_app_id
-    details = [{"appIDs": [app_id], "components": [{"/": "/sign-in"}]}] if app_id else []
-    return jsonify({"applinks": {"details": details}})
+    app_ids = [app_id] if app_id else []
+    details = [{"appIDs": app_ids, "components": [{"/": "/sign-in"}]}]
+    return jsonify({"applinks": {"details": details}, "webcredentials": {"apps": app_ids}})
 
 
 @blueprint.get("/.well-known/assetlinks.json")

@@ -26,6 +26,12 @@ def test_apple_site_association_claims_the_sign_in_path(anonymous_client):
     ]
 
 
+def test_apple_site_association_enables_password_autofill(anonymous_client):
+    association = anonymous_client.get("/.well-known/apple-app-site-association").json
+
+    assert association["webcredentials"] == {"apps": ["TEAMID1234.nl.ritpas.app"]}
+
+
 def test_android_asset_links_name_the_signing_certificate(anonymous_client):
     [statement] = anonymous_client.get("/.well-known/assetlinks.json").json
 
