@@ -11,6 +11,7 @@ import ThemeProvider from './components/layout/ThemeProvider';
 import { PlatformContext } from './hooks/usePlatform';
 import i18n from './i18n';
 import AppNavigation from './navigation/AppNavigation';
+import { startLinkListener } from './navigation/deepLinks';
 import RecoveryScreen from './screens/Account/RecoveryScreen';
 import { startAppActivityMonitor } from './services/appActivity';
 import { startAuth } from './services/auth';
@@ -30,6 +31,7 @@ export default function App({ platform }) {
       store.dispatch(startAppActivityMonitor()),
       store.dispatch(startConnectivityMonitor()),
       store.dispatch(startAuth()),
+      store.dispatch(startLinkListener()),
     ];
     return () => stopFunctions.forEach(stop => stop());
   }, [platform, store]);

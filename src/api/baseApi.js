@@ -4,7 +4,7 @@ import { connectionFailed } from './actions';
 import { toApiError } from './errors';
 
 async function sendQuery(
-  { url, method, params, body, responseType },
+  { url, method, params, body, responseType = 'json', timeout },
   { dispatch, extra, signal },
 ) {
   try {
@@ -14,6 +14,7 @@ async function sendQuery(
       params,
       data: body,
       responseType,
+      timeout,
       signal,
     });
     return { data: response.status === 204 ? null : response.data };

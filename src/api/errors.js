@@ -22,16 +22,23 @@ export function toApiError({ code, response }) {
   if (data?.code) {
     return { ...data, status };
   }
-  // Without the API's error body, a gateway status comes from a proxy that cannot reach the API.
-  return GATEWAY_STATUSES.includes(status)
-    ? { status: null, code: 'network_error' }
-    : { status, code: 'unexpected_error' };
+  // Without the API's error body, the reply comes from a proxy. A 2xx is then its maintenance page.
+  if (status < 300 || GATEWAY_STATUSES.includes(status)) {
+    return { status: null, code: 'network_error' };
+  }
+  return {
+    status,
+    code: status === 413 ? 'request_too_large' : 'unexpected_error',
+  };
 }
 
-/** Whether the server refused the request for a reason that a retry will not change. */
+/** Whether the server refused the request for a known reason that a retry will not change. */
 export function isRefusal(error) {
-  const status = error?.status;
+  const { status, code } = error ?? {};
   return (
-    status >= 400 && status < 500 && !RETRYABLE_CLIENT_STATUSES.includes(status)
+    status >= 400 &&
+    status < 500 &&
+    !RETRYABLE_CLIENT_STATUSES.includes(status) &&
+    code !== 'unexpected_error'
   );
 }

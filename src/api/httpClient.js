@@ -1,9 +1,11 @@
-import axios from 'axios';
+import axios, { CanceledError } from 'axios';
 
 const REQUEST_TIMEOUT_MS = 15000;
 const HEALTH_TIMEOUT_MS = 5000;
 
-const isUnauthorized = error => error.response?.status === 401;
+// A proxy's 401 page says nothing about the tokens.
+const isUnauthorized = ({ response }) =>
+  response?.status === 401 && typeof response.data !== 'string';
 
 export function createHttpClient({ platform, tokenStore, onSignInExpired }) {
   const client = axios.create({
@@ -12,6 +14,8 @@ export function createHttpClient({ platform, tokenStore, onSignInExpired }) {
     timeout: REQUEST_TIMEOUT_MS,
     // Serializes arrays as `types=fuel&types=charge`.
     paramsSerializer: { indexes: null },
+    // Rejects a body that is not JSON, instead of returning it as text.
+    transitional: { silentJSONParsing: false },
   });
   let pendingRefresh = null;
 
@@ -55,23 +59,36 @@ export function createHttpClient({ platform, tokenStore, onSignInExpired }) {
     await pendingRefresh;
   }
 
-  /** Sends an axios request with the access token. A 401 causes one refresh and one retry. */
+  function assertSameSignIn(generation) {
+    if (tokenStore.getGeneration() !== generation) {
+      throw new CanceledError(`Sign-in generation=${generation} has ended`);
+    }
+  }
+
+  /**
+   * Sends an axios request with the access token. A 401 causes one refresh and one retry. After a
+   * sign-out, the request is not retried for the next user and its reply is discarded.
+   */
   async function sendRequest(config) {
     const tokens = tokenStore.getTokens();
     const generation = tokenStore.getGeneration();
+    let response;
     try {
-      return await sendWithToken(config, tokens?.accessToken);
+      response = await sendWithToken(config, tokens?.accessToken);
     } catch (error) {
       if (!tokens || !isUnauthorized(error)) {
         throw error;
       }
       await refreshTokens(tokens);
-      // A request from before a sign-out must not be sent on behalf of the next user.
-      if (tokenStore.getGeneration() !== generation) {
-        throw error;
-      }
-      return sendFinalAttempt(config, tokenStore.getTokens(), 'accessToken');
+      assertSameSignIn(generation);
+      response = await sendFinalAttempt(
+        config,
+        tokenStore.getTokens(),
+        'accessToken',
+      );
     }
+    assertSameSignIn(generation);
+    return response;
   }
 
   // A captive portal answers 200, so only the API's own 204 counts.

@@ -1,5 +1,9 @@
+import { createTaskQueue } from '../utils/taskQueue';
+
 /** Holds the token pair in memory, backed by the keychain. */
 export function createTokenStore({ secureStorage, crashReporter }) {
+  // Keeps a slow write from refilling the keychain after it was cleared.
+  const enqueueWrite = createTaskQueue();
   let tokens = null;
   let generation = 0;
 
@@ -16,15 +20,15 @@ export function createTokenStore({ secureStorage, crashReporter }) {
     async saveTokens({ accessToken, refreshToken }) {
       tokens = { accessToken, refreshToken };
       // When the write fails, the pair in memory keeps the user signed in until the app closes.
-      await secureStorage
-        .setTokens(tokens)
-        .catch(error => crashReporter.captureException(error));
+      await enqueueWrite(() =>
+        secureStorage.setTokens({ accessToken, refreshToken }),
+      ).catch(error => crashReporter.captureException(error));
     },
 
     async clearTokens() {
       tokens = null;
       generation += 1;
-      await secureStorage.clearTokens();
+      await enqueueWrite(() => secureStorage.clearTokens());
     },
   };
 }

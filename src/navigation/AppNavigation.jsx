@@ -14,7 +14,7 @@ import SessionEffects from '../components/sessions/SessionEffects';
 import useAccountStage from '../hooks/useAccountStage';
 import { CurrentUserContext } from '../hooks/useCurrentUser';
 import RootNavigator from './RootNavigator';
-import useDeepLinks from './useDeepLinks';
+import usePendingRoute from './usePendingRoute';
 
 const createNavigationTheme = ({ dark, colors }) => ({
   ...DefaultTheme,
@@ -34,7 +34,7 @@ export default function AppNavigation() {
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const navigationRef = useNavigationContainerRef();
   const { stage, user } = useAccountStage();
-  useDeepLinks(navigationRef, stage === 'linked');
+  usePendingRoute(navigationRef, stage === 'linked');
 
   return (
     <CurrentUserContext value={user}>

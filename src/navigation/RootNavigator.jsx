@@ -4,7 +4,7 @@ import useReducedMotion from '../hooks/useReducedMotion';
 import RecoveryScreen from '../screens/Account/RecoveryScreen';
 import SplashScreen from '../screens/Account/SplashScreen';
 import { restoreSignIn } from '../services/auth';
-import { selectMagicLinkCode } from '../store/slices/authSlice';
+import { selectMagicLinkCode, signedOut } from '../store/slices/authSlice';
 import { SCREENS_BY_STAGE } from './screensByStage';
 
 const Stack = createNativeStackNavigator();
@@ -18,7 +18,12 @@ export default function RootNavigator({ stage }) {
     return <SplashScreen />;
   }
   if (stage === 'restoreFailed') {
-    return <RecoveryScreen onRetry={() => dispatch(restoreSignIn())} />;
+    return (
+      <RecoveryScreen
+        onRetry={() => dispatch(restoreSignIn())}
+        onSignIn={() => dispatch(signedOut())}
+      />
+    );
   }
 
   // A new key empties the stack: for each stage, and for each further magic link.

@@ -25,7 +25,12 @@ export const restoreSignIn = () => async (dispatch, getState, extra) => {
       tokenStore.restoreTokens(),
       slicePersistence.restoreSlices(),
     ]);
-    dispatch(signInRestored(tokenStore.getTokens() !== null));
+    const hasTokens = tokenStore.getTokens() !== null;
+    if (!hasTokens) {
+      // Completes a sign-out that was interrupted.
+      await dispatch(deleteLocalData({ keepsDrafts: true }));
+    }
+    dispatch(signInRestored(hasTokens));
   } catch (error) {
     // A locked keychain rejects, which says nothing about whether the user is signed in.
     reportError(error);
@@ -36,40 +41,50 @@ export const restoreSignIn = () => async (dispatch, getState, extra) => {
 
 /** @param reply The token pair of a password sign-in, or that of a magic link with its `purpose`. */
 export const completeSignIn = reply => async (dispatch, getState, extra) => {
-  // An interrupted sign-out may have left the previous user's data behind.
+  // After an account switch or an unreadable keychain, the previous user's data is still stored.
   await dispatch(deleteLocalData({ keepsDrafts: true }));
   await extra.tokenStore.saveTokens(reply);
   dispatch(signedIn({ isPasswordReset: reply.purpose === 'reset_password' }));
 };
 
+// Signing out must work offline, so a failed revocation only leaves the erased tokens to expire.
+const revokeTokens = httpClient =>
+  httpClient
+    .sendRequest({
+      method: 'POST',
+      url: '/auth/logout',
+      timeout: REVOCATION_TIMEOUT_MS,
+    })
+    .catch(() => null);
+
+/** Replaces the current sign-in with that of a redeemed magic link's `reply`. */
+export const switchAccount =
+  reply =>
+  async (dispatch, getState, { httpClient }) => {
+    dispatch(signOutStarted());
+    await revokeTokens(httpClient);
+    dispatch(api.util.resetApiState());
+    await dispatch(completeSignIn(reply));
+  };
+
 const endSignIn =
-  ({ reason, keepsDrafts, revokeTokens }) =>
-  async (dispatch, getState) => {
+  ({ reason, keepsDrafts, revokesTokens = false }) =>
+  async (dispatch, getState, { httpClient }) => {
     if (selectAuthStatus(getState()) !== 'signedIn') {
       return;
     }
     // Unmounts the user's screens first, so that no query refills the cache.
     dispatch(signOutStarted());
-    await revokeTokens?.();
+    if (revokesTokens) {
+      await revokeTokens(httpClient);
+    }
     await dispatch(deleteLocalData({ keepsDrafts }));
     dispatch(api.util.resetApiState());
     dispatch(signedOut(reason));
   };
 
-export const signOut =
-  ({ keepsDrafts = false } = {}) =>
-  (dispatch, getState, { httpClient }) => {
-    // Signing out must work offline, so a failed revocation only leaves the erased tokens to expire.
-    const revokeTokens = () =>
-      httpClient
-        .sendRequest({
-          method: 'POST',
-          url: '/auth/logout',
-          timeout: REVOCATION_TIMEOUT_MS,
-        })
-        .catch(() => null);
-    return dispatch(endSignIn({ keepsDrafts, revokeTokens }));
-  };
+export const signOut = ({ keepsDrafts = false } = {}) =>
+  endSignIn({ keepsDrafts, revokesTokens: true });
 
 /** Rejects with the API error when the server did not delete the account. */
 export const deleteAccount = () => async dispatch => {

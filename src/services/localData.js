@@ -1,9 +1,11 @@
 import { baseApi } from '../api/baseApi';
+import { slicesReset } from '../store/rootReducer';
 import { DRAFT_SLICES, PREFERENCE_SLICES } from '../store/slicePersistence';
 import { selectIsOnline } from '../store/slices/connectionSlice';
 
 const DRAFTS_DIRECTORY = 'drafts';
 const RECEIPTS_DIRECTORY = 'receipts';
+const IN_MEMORY_SLICES = ['position', 'toast', 'trip'];
 
 export const deleteDrafts =
   () =>
@@ -17,6 +19,7 @@ export const deleteLocalData =
   ({ keepsDrafts }) =>
   async (dispatch, getState, extra) => {
     const { files, notifications, crashReporter } = extra.platform;
+    dispatch(slicesReset(IN_MEMORY_SLICES));
     const deletions = [
       extra.tokenStore.clearTokens(),
       extra.offlineCache.removeAllEntries(),

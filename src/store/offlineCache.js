@@ -27,10 +27,6 @@ function countFittingEntries(index) {
 export function createOfflineCache({ keyValueStorage, config }) {
   const versionPrefix = `${KEY_PREFIX}${config.appVersion}:`;
   const enqueueTask = createTaskQueue();
-  const serializeCalls =
-    runOperation =>
-    (...parameters) =>
-      enqueueTask(() => runOperation(...parameters));
 
   const getEntryKey = cacheKey => `${versionPrefix}entry:${cacheKey}`;
   const getIndexKey = endpointName => `${versionPrefix}index:${endpointName}`;
@@ -40,7 +36,6 @@ export function createOfflineCache({ keyValueStorage, config }) {
     Promise.all(keys.map(key => keyValueStorage.removeItem(key)));
   const readIndex = async endpointName =>
     (await readJson(getIndexKey(endpointName))) ?? [];
-  const readEntry = cacheKey => readJson(getEntryKey(cacheKey));
 
   async function writeEntry({ endpointName, cacheKey, data }) {
     const json = JSON.stringify({ data });
@@ -69,16 +64,15 @@ export function createOfflineCache({ keyValueStorage, config }) {
   }
 
   return {
-    waitUntilIdle: serializeCalls(() => {}),
-    readEntry: serializeCalls(readEntry),
-
-    writeEntry: serializeCalls(writeEntry),
-    removeEntry: serializeCalls(cacheKey =>
-      keyValueStorage.removeItem(getEntryKey(cacheKey)),
-    ),
-    removeOtherVersions: serializeCalls(() =>
-      removeMatchingKeys(key => !key.startsWith(versionPrefix)),
-    ),
-    removeAllEntries: serializeCalls(() => removeMatchingKeys(() => true)),
+    waitUntilIdle: () => enqueueTask(() => {}),
+    readEntry: cacheKey => enqueueTask(() => readJson(getEntryKey(cacheKey))),
+    writeEntry: entry => enqueueTask(() => writeEntry(entry)),
+    removeEntry: cacheKey =>
+      enqueueTask(() => removeKeys([getEntryKey(cacheKey)])),
+    removeOtherVersions: () =>
+      enqueueTask(() =>
+        removeMatchingKeys(key => !key.startsWith(versionPrefix)),
+      ),
+    removeAllEntries: () => enqueueTask(() => removeMatchingKeys(() => true)),
   };
 }

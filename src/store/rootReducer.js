@@ -4,7 +4,9 @@ import auth from './slices/authSlice';
 import claimDrafts from './slices/claimDraftsSlice';
 import connection from './slices/connectionSlice';
 import draftOwner from './slices/draftOwnerSlice';
+import links from './slices/linksSlice';
 import mapPreferences from './slices/mapPreferencesSlice';
+import modals from './slices/modalsSlice';
 import sessionAlerts from './slices/sessionAlertsSlice';
 import position from './slices/positionSlice';
 import toast from './slices/toastSlice';
@@ -23,7 +25,9 @@ const reduceSlices = combineReducers({
   claimDrafts,
   connection,
   draftOwner,
+  links,
   mapPreferences,
+  modals,
   sessionAlerts,
   position,
   toast,

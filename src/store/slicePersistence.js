@@ -25,20 +25,28 @@ export function createSlicePersistence(
   const writtenStates = new Map();
   const reportError = error => crashReporter.captureException(error);
 
-  async function restoreSlice(sliceName) {
-    const storedState = parseStoredJson(
-      await keyValueStorage.getItem(getStorageKey(sliceName)),
-    );
-    store.dispatch(sliceRestored({ sliceName, storedState }));
-    writtenStates.set(sliceName, store.getState()[sliceName]);
-  }
-
-  const restoreSlices = () =>
-    Promise.all(
-      [...DRAFT_SLICES, ...PREFERENCE_SLICES].map(sliceName =>
-        restoreSlice(sliceName).catch(reportError),
+  /** Restores all of `sliceNames`, or none if one of them cannot be read. */
+  async function restoreSliceGroup(sliceNames) {
+    const storedTexts = await Promise.all(
+      sliceNames.map(sliceName =>
+        keyValueStorage.getItem(getStorageKey(sliceName)),
       ),
     );
+    sliceNames.forEach((sliceName, index) => {
+      const storedState = parseStoredJson(storedTexts[index]);
+      store.dispatch(sliceRestored({ sliceName, storedState }));
+      writtenStates.set(sliceName, store.getState()[sliceName]);
+    });
+  }
+
+  // Drafts and their owner form one group: with only one of them, the next user would get the drafts.
+  const restoreSlices = () =>
+    Promise.all([
+      restoreSliceGroup(DRAFT_SLICES).catch(reportError),
+      ...PREFERENCE_SLICES.map(sliceName =>
+        restoreSliceGroup([sliceName]).catch(reportError),
+      ),
+    ]);
 
   const writeSlice = sliceName =>
     enqueueTask(async () => {

@@ -128,3 +128,27 @@ test('lets a signed-in user reset a forgotten password', async () => {
     await screen.findByRole('heading', { name: 'Choose a new password' }),
   ).toBeOnTheScreen();
 });
+
+test('keeps a signed-in user signed in when the link has expired', async () => {
+  const { api, platform, user } = await renderApp();
+  await openLink(platform, 'ritpas://sign-in?code=expired-code');
+
+  await pressButton(user, 'Use the link');
+
+  expect(
+    await screen.findByText('This link has expired or was already used.'),
+  ).toBeOnTheScreen();
+  expect(api.getRequests('signOut')).toEqual([]);
+  expect(await platform.secureStorage.getTokens()).not.toBeNull();
+});
+
+test.each(['ritpas://sign-in', 'ritpas://sign-in?code=a&code=b'])(
+  'ignores the malformed link %s',
+  async url => {
+    const { platform } = await renderApp({ isSignedIn: false });
+
+    await openLink(platform, url);
+
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  },
+);

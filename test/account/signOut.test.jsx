@@ -5,7 +5,9 @@ import { createFakePlatform } from '../fakePlatform/createFakePlatform';
 import { advanceTime, renderApp, triggerEvent } from '../renderApp';
 import { addSession } from '../sessions/sessionActions';
 import {
+  createMagicLink,
   findMapTab,
+  openLink,
   openMyPolicy,
   pressButton,
   signInWithPassword,
@@ -152,6 +154,19 @@ describe('signing out', () => {
     expect(screen.getAllByRole('progressbar')).toHaveLength(2);
     expect(screen.queryByText('€ 400 left')).toBeNull();
   });
+});
+
+test("switching accounts by link shows none of the previous user's data", async () => {
+  const { api, platform, user } = await renderApp();
+  api.state.user = createUser({ email: 'daan@voorbeeld.nl' });
+  api.setLatency(10000, 'listBudgets');
+  await openLink(platform, createMagicLink(api));
+
+  await pressButton(user, 'Use the link');
+  await openMyPolicy(user);
+
+  expect(screen.getAllByRole('progressbar')).toHaveLength(2);
+  expect(screen.queryByText('€ 400 left')).toBeNull();
 });
 
 describe('a forced sign-out', () => {

@@ -109,3 +109,31 @@ test("a previous user's request is not retried with the next user's token", asyn
 
   expect(api.getRequests('getMe')).toHaveLength(1);
 });
+
+test('a reply that arrives after sign-out is discarded', async () => {
+  const { api, tokenStore, requestUser } = await createClientWithExpiredToken();
+  await requestUser();
+  api.setLatency(1000);
+  const request = Promise.allSettled([requestUser()]);
+  await jest.advanceTimersByTimeAsync(500);
+
+  await tokenStore.clearTokens();
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(await request).toMatchObject([{ status: 'rejected' }]);
+});
+
+test('a slow keychain write does not outlive a sign-out', async () => {
+  const { platform, tokenStore } = await createClientWithExpiredToken();
+  const { setTokens } = platform.secureStorage;
+  setTokens.mockImplementationOnce(async tokens => {
+    await new Promise(resolve => setTimeout(resolve, 100));
+    await setTokens(tokens);
+  });
+  tokenStore.saveTokens({ accessToken: 'access', refreshToken: 'refresh' });
+
+  tokenStore.clearTokens();
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(await platform.secureStorage.getTokens()).toBeNull();
+});

@@ -1,5 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Animated, StatusBar } from 'react-native';
+import {
+  AccessibilityInfo,
+  Animated,
+  Dimensions,
+  StatusBar,
+} from 'react-native';
 import {
   openLink,
   openMyPolicy,
@@ -37,6 +42,30 @@ test("Android's back button closes a dialog without confirming it", async () => 
 
   expect(screen.queryByText('Sign out?')).toBeNull();
   expect(screen.getByRole('heading', { name: 'Profile' })).toBeOnTheScreen();
+});
+
+test("a link's dialog waits until another dialog has closed", async () => {
+  const { platform, user } = await renderApp();
+  await pressButton(user, 'Profile');
+  await pressButton(user, 'Sign out');
+
+  await openLink(platform, 'ritpas://sign-in?code=code');
+  expect(screen.queryByText('Continue with this link?')).toBeNull();
+  await pressButton(user, 'Cancel');
+
+  expect(screen.getByText('Continue with this link?')).toBeOnTheScreen();
+});
+
+test('the line height stops growing together with the font size', async () => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 3 } });
+
+  await renderApp({ isSignedIn: false });
+
+  expect(screen.getByText('New here?')).toHaveStyle({
+    fontSize: 30,
+    lineHeight: 42,
+  });
+  expect(screen.getByText('New here?')).toHaveProp('allowFontScaling', false);
 });
 
 test('a link to a screen opens after signing in', async () => {

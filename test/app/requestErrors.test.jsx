@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { toApiError } from '../../src/api/errors';
+import { AxiosError } from 'axios';
 import { openMyPolicy, pressButton } from '../account/accountActions';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { advanceTime, renderApp } from '../renderApp';
@@ -24,27 +24,44 @@ test('a slow call shows a skeleton, times out after 15 seconds and can be retrie
   expect(await screen.findByText('€ 400 left')).toBeOnTheScreen();
 });
 
-test("shows the server's message for a code that the app does not know", async () => {
+/** Answers the budgets' request with a `response` that openapi.json does not allow. */
+async function openPolicyWithResponse(response) {
   const api = createFakeApi();
-  const response = {
+  const { platform } = await renderApp({ api });
+  screen.unmount();
+
+  async function sendRequest(config) {
+    if (config.url !== '/me/budgets') {
+      return api.httpAdapter(config);
+    }
+    if (response.status >= 400) {
+      throw new AxiosError('Refused', undefined, config, null, { ...response });
+    }
+    return { ...response };
+  }
+
+  const { user } = await renderApp({
+    api: { ...api, httpAdapter: sendRequest },
+    platform,
+  });
+  await openMyPolicy(user);
+}
+
+test("shows the server's message for a code that the app does not know", async () => {
+  await openPolicyWithResponse({
     status: 403,
     data: { code: 'newer_code', message: 'Your trial has ended.' },
-  };
-  const httpAdapter = config =>
-    config.url === '/me'
-      ? Promise.reject({ isAxiosError: true, response })
-      : api.httpAdapter(config);
-
-  await renderApp({ api: { ...api, httpAdapter } });
-
-  expect(screen.getByText('Your trial has ended.')).toBeOnTheScreen();
-});
-
-test("treats a proxy's error page as an unreachable server", () => {
-  const response = { status: 502, data: '<h1>Bad Gateway</h1>' };
-
-  expect(toApiError({ response })).toEqual({
-    status: null,
-    code: 'network_error',
   });
+
+  expect(await screen.findByText('Your trial has ended.')).toBeOnTheScreen();
 });
+
+test.each([200, 401, 404, 502])(
+  "a proxy's page with status %d leaves the cached data on the screen",
+  async status => {
+    await openPolicyWithResponse({ status, data: '<h1>Maintenance</h1>' });
+
+    expect(await screen.findByText(/may be out of date/)).toBeOnTheScreen();
+    expect(screen.getByText('€ 400 left')).toBeOnTheScreen();
+  },
+);

@@ -51,3 +51,19 @@ test('never overwrites a slice that could not be read', async () => {
   );
   expect(storedItems.get(STORAGE_KEY)).toBe(STORED_VALUE);
 });
+
+test('never reassigns drafts that could not be read', async () => {
+  const { store, storage, storedItems } = createStoreWithStoredSlice();
+  storage.getItem.mockImplementation(async key => {
+    if (key === 'state:claimDrafts') {
+      throw new Error('SQLITE_BUSY');
+    }
+    return storedItems.get(key) ?? null;
+  });
+  await store.dispatch(restoreSignIn());
+
+  store.dispatch(draftOwnerAssigned('second'));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(storedItems.get(STORAGE_KEY)).toBe(STORED_VALUE);
+});

@@ -11,8 +11,13 @@ import SubmitButton from '../common/SubmitButton';
 export default function EditNameSheet({ isVisible, onDismiss }) {
   const { t } = useTranslation('account');
   const { name } = useCurrentUser();
-  const [updateMe, { error }] = useUpdateMeMutation();
-  const { control, submitForm, isSubmitting } = useSchemaForm({
+  const [updateMe, { error, reset: resetRequest }] = useUpdateMeMutation();
+  const {
+    control,
+    submitForm,
+    isSubmitting,
+    reset: resetForm,
+  } = useSchemaForm({
     schema: nameSchema,
     defaultValues: { name },
     onValid: saveName,
@@ -25,11 +30,17 @@ export default function EditNameSheet({ isVisible, onDismiss }) {
     }
   }
 
+  function discardChanges() {
+    resetForm({ name });
+    resetRequest();
+    onDismiss();
+  }
+
   return (
     <ModalSheet
       isVisible={isVisible}
       title={t('profile.editName')}
-      onDismiss={onDismiss}
+      onDismiss={discardChanges}
       footer={
         <SubmitButton
           label={t('common:actions.save')}

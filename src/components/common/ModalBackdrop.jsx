@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -6,8 +7,22 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
 import useReducedMotion from '../../hooks/useReducedMotion';
 import useThemedStyles from '../../hooks/useThemedStyles';
+import { modalClosed, modalOpened } from '../../store/slices/modalsSlice';
+
+/** Counts its Modal as open. A Modal's children stay mounted until its dismissal has ended. */
+function OpenModalCounter() {
+  const dispatch = useDispatch();
+
+  useLayoutEffect(() => {
+    dispatch(modalOpened());
+    return () => dispatch(modalClosed());
+  }, [dispatch]);
+
+  return null;
+}
 
 /** The dimmed layer of sheets and dialogs. A tap on it, Android back or VoiceOver escape dismisses. */
 export default function ModalBackdrop({
@@ -29,6 +44,7 @@ export default function ModalBackdrop({
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onDismiss}
     >
+      <OpenModalCounter />
       <Pressable
         aria-hidden
         accessible={false}
@@ -38,6 +54,8 @@ export default function ModalBackdrop({
       />
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <View
+          // A flattened view would not receive the escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onDismiss}
           style={[styles.layer, { marginTop: insets.top + 12 }, style]}
         >

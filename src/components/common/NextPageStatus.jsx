@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 import { SIZE } from '../../config/theme';
 import Notice from './Notice';
+import Spinner from './Spinner';
 
 /** The end of the list while it has more pages. `query` is an infinite query. */
 export default function NextPageStatus({ query }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
 
   if (!query.hasNextPage) {
     return null;
@@ -23,11 +22,7 @@ export default function NextPageStatus({ query }) {
       style={styles.status}
     />
   ) : (
-    <ActivityIndicator
-      aria-label={t('loading')}
-      color={colors.primary}
-      style={styles.status}
-    />
+    <Spinner style={styles.status} />
   );
 }
 

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import Icon from './Icon';
 import ListRow from './ListRow';
 
@@ -11,9 +12,14 @@ export default function RadioRow({ isSelected, ...rowProps }) {
           name={isSelected ? 'check-circle' : 'circle-outline'}
           size={24}
           color={isSelected ? 'primary' : 'outline'}
+          style={rowProps.disabled && styles.disabled}
         />
       }
       {...rowProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  disabled: { opacity: 0.4 },
+});

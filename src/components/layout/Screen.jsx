@@ -15,7 +15,12 @@ import ScreenFooter from './ScreenFooter';
  * The root of every screen. The `navy` variant is for content that starts with a NavyHeader: it
  * keeps the status bar's background navy after the header has scrolled away.
  */
-export default function Screen({ variant = 'plain', footer, children }) {
+export default function Screen({
+  variant = 'plain',
+  avoidsKeyboard = true,
+  footer,
+  children,
+}) {
   const styles = useThemedStyles(createStyles);
   const { dark } = useTheme();
   const insets = useSafeAreaInsets();
@@ -26,7 +31,7 @@ export default function Screen({ variant = 'plain', footer, children }) {
     // Edge-to-edge Android does not resize the window, so both platforms need the padding.
     <KeyboardAvoidingView
       behavior="padding"
-      enabled={isFocused}
+      enabled={isFocused && avoidsKeyboard}
       style={styles.screen}
     >
       {isFocused && (

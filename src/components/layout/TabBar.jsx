@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { SIZE } from '../../config/theme';
 import usePlatform from '../../hooks/usePlatform';
@@ -12,6 +12,12 @@ import Touchable from '../common/Touchable';
 const TAB_HEIGHT = 62;
 const INDICATOR_SIZE = 58;
 const INDICATOR_RISE = 16;
+
+// `tablist` has no iOS trait, so VoiceOver would read the tabs as plain text.
+const TAB_LIST_PROPS = Platform.select({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
 
 /** React Navigation's `tabBar`. Each tab sets the option `iconName`; `accessory` floats above it. */
 export default function TabBar({
@@ -53,7 +59,11 @@ export default function TabBar({
           {accessory}
         </View>
       )}
-      <View role="tablist" style={[styles.bar, { paddingBottom }]}>
+      <View
+        {...TAB_LIST_PROPS}
+        collapsable={false}
+        style={[styles.bar, { paddingBottom }]}
+      >
         {state.routes.map(route => (
           <Touchable
             key={route.key}

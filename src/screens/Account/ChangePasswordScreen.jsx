@@ -1,8 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import {
-  useRequestMagicLinkMutation,
-  useSetPasswordMutation,
-} from '../../api/generated/api';
+import { useSetPasswordMutation } from '../../api/generated/api';
 import PasswordField from '../../components/account/PasswordField';
 import SubmitButton from '../../components/common/SubmitButton';
 import AppText from '../../components/common/AppText';
@@ -11,6 +8,7 @@ import WriteNotice from '../../components/common/WriteNotice';
 import ScrollScreen from '../../components/layout/ScrollScreen';
 import TopBar from '../../components/layout/TopBar';
 import useCurrentUser from '../../hooks/useCurrentUser';
+import useMagicLinkRequest from '../../hooks/useMagicLinkRequest';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import useToast from '../../hooks/useToast';
 import {
@@ -25,7 +23,7 @@ export default function ChangePasswordScreen({ navigation }) {
   const { email, hasPassword } = useCurrentUser();
   const showToast = useToast();
   const [setPassword, passwordRequest] = useSetPasswordMutation();
-  const [requestMagicLink, linkRequest] = useRequestMagicLinkMutation();
+  const [sendLink, linkRequest] = useMagicLinkRequest();
   const form = useSchemaForm({
     schema: hasPassword ? changePasswordSchema : newPasswordSchema,
     defaultValues: { currentPassword: '', newPassword: '' },
@@ -96,11 +94,7 @@ export default function ChangePasswordScreen({ navigation }) {
           label={t('signIn.forgotPassword')}
           variant="text"
           isLoading={linkRequest.isLoading}
-          onPress={() =>
-            requestMagicLink({
-              magicLinkRequest: { email, purpose: 'reset_password' },
-            })
-          }
+          onPress={() => sendLink({ email, purpose: 'reset_password' })}
         />
       )}
     </ScrollScreen>

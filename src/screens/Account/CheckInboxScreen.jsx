@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRequestMagicLinkMutation } from '../../api/generated/api';
 import SubmitButton from '../../components/common/SubmitButton';
 import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
@@ -8,6 +7,7 @@ import EmptyState from '../../components/common/EmptyState';
 import WriteNotice from '../../components/common/WriteNotice';
 import ScrollScreen from '../../components/layout/ScrollScreen';
 import TopBar from '../../components/layout/TopBar';
+import useMagicLinkRequest from '../../hooks/useMagicLinkRequest';
 import useNow from '../../hooks/useNow';
 import useToast from '../../hooks/useToast';
 
@@ -15,19 +15,15 @@ const RESEND_DELAY_SECONDS = 30;
 
 export default function CheckInboxScreen({ navigation, route }) {
   const { email, purpose } = route.params;
-  const { t, i18n } = useTranslation('account');
+  const { t } = useTranslation('account');
   const showToast = useToast();
-  const [requestMagicLink, { error, isLoading }] =
-    useRequestMagicLinkMutation();
+  const [sendLink, { error, isLoading }] = useMagicLinkRequest();
   const [sentAtMs, setSentAtMs] = useState(Date.now);
-  const seconds =
+  const remainingSeconds =
     RESEND_DELAY_SECONDS - Math.floor((useNow() - sentAtMs) / 1000);
 
   async function resendLink() {
-    const result = await requestMagicLink({
-      magicLinkRequest: { email, purpose, locale: i18n.language },
-    });
-    if (!result.error) {
+    if (await sendLink({ email, purpose })) {
       setSentAtMs(Date.now());
       showToast(t('checkInbox.resent'));
     }
@@ -41,12 +37,12 @@ export default function CheckInboxScreen({ navigation, route }) {
           <WriteNotice error={error} />
           <SubmitButton
             label={
-              seconds > 0
-                ? t('checkInbox.resendIn', { seconds })
+              remainingSeconds > 0
+                ? t('checkInbox.resendIn', { seconds: remainingSeconds })
                 : t('checkInbox.resend')
             }
             variant="tonal"
-            disabled={seconds > 0}
+            disabled={remainingSeconds > 0}
             isLoading={isLoading}
             onPress={resendLink}
           />

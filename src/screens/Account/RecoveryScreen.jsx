@@ -7,7 +7,7 @@ import EmptyState from '../../components/common/EmptyState';
 import ScreenFooter from '../../components/layout/ScreenFooter';
 
 /** Shown after a render error or a failed launch. It depends on neither navigation nor the API. */
-export default function RecoveryScreen({ onRetry }) {
+export default function RecoveryScreen({ onRetry, onSignIn }) {
   const { t } = useTranslation('account');
   const { colors, dark } = useTheme();
   const insets = useSafeAreaInsets();
@@ -33,6 +33,13 @@ export default function RecoveryScreen({ onRetry }) {
           icon="refresh"
           onPress={() => onRetry()}
         />
+        {onSignIn && (
+          <Button
+            label={t('recovery.signIn')}
+            variant="text"
+            onPress={() => onSignIn()}
+          />
+        )}
       </ScreenFooter>
     </View>
   );

@@ -1,26 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { useRequestMagicLinkMutation } from '../../api/generated/api';
 import AuthStep from '../../components/account/AuthStep';
 import EmailField from '../../components/account/EmailField';
 import SubmitButton from '../../components/common/SubmitButton';
+import useMagicLinkRequest from '../../hooks/useMagicLinkRequest';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { emailSchema } from '../../utils/accountSchemas';
 
 export default function RequestLinkScreen({ navigation, route }) {
   const { purpose, email: initialEmail = '' } = route.params;
-  const { t, i18n } = useTranslation('account');
-  const [requestMagicLink, { error }] = useRequestMagicLinkMutation();
+  const { t } = useTranslation('account');
+  const [sendLink, { error }] = useMagicLinkRequest();
   const { control, submitForm, isSubmitting } = useSchemaForm({
     schema: emailSchema,
     defaultValues: { email: initialEmail },
-    onValid: sendLink,
+    onValid: requestLink,
   });
 
-  async function sendLink({ email }) {
-    const result = await requestMagicLink({
-      magicLinkRequest: { email, purpose, locale: i18n.language },
-    });
-    if (!result.error) {
+  async function requestLink({ email }) {
+    if (await sendLink({ email, purpose })) {
       navigation.navigate('CheckInbox', { email, purpose });
     }
   }

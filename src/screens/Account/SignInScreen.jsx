@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  useRequestMagicLinkMutation,
-  useSignInMutation,
-} from '../../api/generated/api';
+import { useSignInMutation } from '../../api/generated/api';
 import EmailField from '../../components/account/EmailField';
 import PasswordField from '../../components/account/PasswordField';
 import SignInHeader from '../../components/account/SignInHeader';
@@ -18,6 +15,7 @@ import Touchable from '../../components/common/Touchable';
 import ScrollScreen from '../../components/layout/ScrollScreen';
 import { LANGUAGE_NAMES } from '../../config/languages';
 import { SIZE } from '../../config/theme';
+import useMagicLinkRequest from '../../hooks/useMagicLinkRequest';
 import useSchemaForm from '../../hooks/useSchemaForm';
 import { completeSignIn } from '../../services/auth';
 import { selectSignOutReason } from '../../store/slices/authSlice';
@@ -28,7 +26,7 @@ export default function SignInScreen({ navigation }) {
   const dispatch = useDispatch();
   const signOutReason = useSelector(selectSignOutReason);
   const [signIn, signInRequest] = useSignInMutation();
-  const [requestMagicLink, linkRequest] = useRequestMagicLinkMutation();
+  const [sendLink, linkRequest] = useMagicLinkRequest();
   const form = useSchemaForm({
     schema: signInSchema,
     defaultValues: { email: '', password: '' },
@@ -53,10 +51,7 @@ export default function SignInScreen({ navigation }) {
     }
     const { email } = emailSchema.cast(form.getValues());
     const link = { email, purpose: 'sign_in' };
-    const result = await requestMagicLink({
-      magicLinkRequest: { ...link, locale: i18n.language },
-    });
-    if (!result.error) {
+    if (await sendLink(link)) {
       navigation.navigate('CheckInbox', link);
     }
   }

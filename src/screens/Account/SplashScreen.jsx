@@ -1,12 +1,11 @@
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import AppText from '../../components/common/AppText';
 import Logo from '../../components/common/Logo';
+import Spinner from '../../components/common/Spinner';
 
 /** Continues the native launch screen while the sign-in state is unknown. */
 export default function SplashScreen({ message }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
 
   return (
@@ -14,10 +13,7 @@ export default function SplashScreen({ message }) {
       <StatusBar barStyle="light-content" />
       <Logo size={100} />
       <View style={styles.progress}>
-        <ActivityIndicator
-          aria-label={t('loading')}
-          color={colors.onHeaderVariant}
-        />
+        <Spinner color="onHeaderVariant" />
         {message && (
           <AppText color="onHeaderVariant" align="center">
             {message}
