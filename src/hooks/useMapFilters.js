@@ -9,7 +9,10 @@ import {
 } from '../store/slices/mapPreferencesSlice';
 import { getActiveFilters } from '../utils/mapFilters';
 
-/** `allowedTypes` are the location types of the policy; `types` are those whose chip is on. */
+/**
+ * `allowedTypes` are the location types of the policy; `types` are those whose chip is on.
+ * `filterArgs` go to the location queries. A stored reply is valid only under its `filterKey`.
+ */
 export default function useMapFilters() {
   const { data: policy } = useGetPolicyQuery();
   const hiddenTypes = useSelector(selectHiddenTypes);
@@ -19,10 +22,16 @@ export default function useMapFilters() {
     const allowedTypes = LOCATION_TYPES.filter(type =>
       policy?.services.includes(SERVICE_BY_LOCATION_TYPE[type]),
     );
+    const types = allowedTypes.filter(type => !hiddenTypes.includes(type));
+    const activeFilters = getActiveFilters(filters);
+    const region = policy?.region;
     return {
       allowedTypes,
-      types: allowedTypes.filter(type => !hiddenTypes.includes(type)),
-      activeFilters: getActiveFilters(filters),
+      types,
+      activeFilters,
+      // `region` is not sent; it gives each region its own cache entries.
+      filterArgs: { ...activeFilters, types, region },
+      filterKey: JSON.stringify([region, activeFilters]),
     };
   }, [policy, hiddenTypes, filters]);
 }

@@ -1,4 +1,5 @@
 import { useListNearbyLocationsQuery } from '../api/generated/api';
+import { filterByTypes } from '../utils/locationTypes';
 import { roundPoint } from '../utils/mapGeometry';
 import { rankLocations } from '../utils/nearbyLocations';
 import useLiveQueryOptions from './useLiveQueryOptions';
@@ -13,13 +14,12 @@ export default function useNearbyLocations({
   sort,
   fallbackLocations,
 }) {
-  const { types, activeFilters } = useMapFilters();
+  const { types, filterArgs } = useMapFilters();
   const { data, error, refetch } = useListNearbyLocationsQuery(
     {
       ...roundPoint(center, CENTER_FRACTION_DIGITS),
       sort,
-      types,
-      ...activeFilters,
+      ...filterArgs,
     },
     useLiveQueryOptions(),
   );
@@ -28,7 +28,8 @@ export default function useNearbyLocations({
   const locations = error ? usableFallback : data?.items;
 
   return {
-    locations: locations && rankLocations(locations, center, sort),
+    locations:
+      locations && rankLocations(filterByTypes(locations, types), center, sort),
     error,
     refetch,
   };

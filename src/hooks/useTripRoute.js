@@ -1,6 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo, useState } from 'react';
 import { useGetRouteQuery } from '../api/generated/api';
+import { filterByTypes } from '../utils/locationTypes';
+import useLiveQueryOptions from './useLiveQueryOptions';
 import useMapFilters from './useMapFilters';
 
 const buildRouteArgs = ({ origin, destination }) => ({
@@ -10,28 +13,39 @@ const buildRouteArgs = ({ origin, destination }) => ({
   destinationLon: destination.lon,
 });
 
-/** Returns the `route` of `trip`. It stays on the map while other filters load their stops. */
+/**
+ * Returns the `route` of `trip`, and keeps its stops current. After a change of the filters, the
+ * route stays without stops, and `hasLoadedStops` is false until the next reply.
+ */
 export default function useTripRoute(trip) {
-  const { types, activeFilters } = useMapFilters();
-  const { currentData, error, isFetching, refetch } = useGetRouteQuery(
-    trip ? { ...buildRouteArgs(trip), types, ...activeFilters } : skipToken,
-  );
+  const isFocused = useIsFocused();
+  const liveQueryOptions = useLiveQueryOptions();
+  const { types, filterArgs, filterKey } = useMapFilters();
   const [lastResult, setLastResult] = useState({});
-  if (
-    currentData &&
-    (lastResult.reply !== currentData || lastResult.trip !== trip)
-  ) {
-    setLastResult({ trip, reply: currentData });
+  const reply = lastResult.trip === trip ? lastResult.reply : undefined;
+  const hasLoadedStops = Boolean(reply) && lastResult.filterKey === filterKey;
+
+  // Subscribing again on focus refreshes the stops.
+  const { currentData, error, isFetching, refetch } = useGetRouteQuery(
+    trip && isFocused ? { ...buildRouteArgs(trip), ...filterArgs } : skipToken,
+    reply ? liveQueryOptions : { ...liveQueryOptions, pollingInterval: 0 },
+  );
+  if (currentData && (currentData !== reply || !hasLoadedStops)) {
+    setLastResult({ trip, filterKey, reply: currentData });
   }
 
-  const reply = lastResult.trip === trip ? lastResult.reply : undefined;
   const route = useMemo(
     () =>
       reply && {
         ...reply,
-        stops: reply.stops.filter(({ type }) => types.includes(type)),
+        stops: hasLoadedStops ? filterByTypes(reply.stops, types) : [],
       },
-    [reply, types],
+    [reply, hasLoadedStops, types],
   );
-  return { route, error: isFetching ? undefined : error, refetch };
+  return {
+    route,
+    hasLoadedStops,
+    error: isFetching ? undefined : error,
+    refetch,
+  };
 }

@@ -6,6 +6,7 @@ import {
   areaVisited,
   selectVisitedAreas,
 } from '../store/slices/visitedAreasSlice';
+import { filterByTypes } from '../utils/locationTypes';
 import { findVisitedMarkers } from '../utils/visitedMarkers';
 import useIsOnline from './useIsOnline';
 import useLiveQueryOptions from './useLiveQueryOptions';
@@ -19,17 +20,16 @@ export default function useViewportLocations(bbox) {
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
-  const { types, activeFilters } = useMapFilters();
+  const { types, filterArgs, filterKey } = useMapFilters();
   const policyQuery = useGetPolicyQuery();
   // The API reads an empty `types` as all types.
   const hasTypes = types.length > 0;
   const locationsQuery = useListLocationsQuery(
-    { bbox: bbox.join(), types, ...activeFilters },
+    { bbox: bbox.join(), ...filterArgs },
     // Subscribing again on focus refreshes the markers.
     { ...useLiveQueryOptions(), skip: !hasTypes || !isFocused },
   );
   const { currentData, data, isError } = locationsQuery;
-  const filterKey = JSON.stringify([policyQuery.data?.region, activeFilters]);
 
   useEffect(() => {
     if (currentData) {
@@ -45,10 +45,7 @@ export default function useViewportLocations(bbox) {
   const markers = useMemo(() => {
     const { locations, clusters } =
       reply ?? findVisitedMarkers(visitedAreas, { bbox, types, filterKey });
-    return {
-      locations: locations.filter(({ type }) => types.includes(type)),
-      clusters,
-    };
+    return { locations: filterByTypes(locations, types), clusters };
   }, [reply, visitedAreas, bbox, types, filterKey]);
 
   const { error, isFetching, refetch } = policyQuery.data

@@ -1,3 +1,5 @@
+const MIN_WHOLE_KW = 20;
+
 export const joinTexts = (texts, separator = ' · ') =>
   texts.filter(Boolean).join(separator);
 
@@ -15,8 +17,16 @@ export function createLocationTexts(t, { formatEuroCents, formatNumber }) {
   const formatPrice = ({ price }) =>
     price && t(`price.${price.unit}`, { amount: formatAmount(price) });
 
-  const formatPower = ({ maxKw }) =>
-    maxKw ? t('power', { kw: formatNumber(maxKw) }) : null;
+  // Many chargers are named after their address.
+  function formatAddress(location) {
+    const { name, address, city } = location;
+    const title = getTitle(location);
+    const street = [name, address].find(text => text !== title);
+    return joinTexts([street, city], ', ');
+  }
+
+  const formatPower = kw =>
+    kw ? t('power', { kw: formatNumber(kw, kw < MIN_WHOLE_KW ? 1 : 0) }) : null;
 
   const formatAvailability = ({ type, availableCount, evseCount }) =>
     type === 'charge' ? t('availability', { availableCount, evseCount }) : null;
@@ -46,6 +56,7 @@ export function createLocationTexts(t, { formatEuroCents, formatNumber }) {
 
   return {
     getTitle,
+    formatAddress,
     formatAmount,
     formatPrice,
     formatPower,

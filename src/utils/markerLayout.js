@@ -1,4 +1,5 @@
 import { LOCATION_TYPES } from '../config/map';
+import { compareTypes } from './locationTypes';
 import {
   getBboxWidthMeters,
   getLongitudeScale,
@@ -15,8 +16,7 @@ const getSize = marker => (marker.locations ? LOCATION_SIZE : CLUSTER_SIZE);
 
 // The order decides which of two overlapping markers keeps its label, so it must survive a pan.
 const compareLocations = (first, second) =>
-  LOCATION_TYPES.indexOf(first.type) - LOCATION_TYPES.indexOf(second.type) ||
-  (first.id < second.id ? -1 : 1);
+  compareTypes(first, second) || (first.id < second.id ? -1 : 1);
 
 /** The cheapest stops come first. Then the types take turns, so that none loses all its labels. */
 function prioritizeStops(stops) {

@@ -63,17 +63,14 @@ function summarizeConnectors(allConnectors, { connectorType, minKw = 0 }) {
   const connectors = allConnectors.filter(
     ({ type, kw }) => type === (connectorType ?? type) && kw >= minKw,
   );
+  const maxKw = Math.max(0, ...connectors.map(({ kw }) => kw));
+  const fastestConnector = connectors.find(({ kw }) => kw === maxKw);
   return {
-    price: buildPrice(
-      Math.min(
-        ...connectors.map(connector => connector.tariffCentsPerKwh ?? Infinity),
-      ),
-      'kwh',
-    ),
+    price: buildPrice(fastestConnector?.tariffCentsPerKwh, 'kwh'),
     evseCount: connectors.length,
     availableCount: connectors.filter(({ status }) => status === 'available')
       .length,
-    maxKw: Math.max(0, ...connectors.map(({ kw }) => kw)),
+    maxKw,
   };
 }
 

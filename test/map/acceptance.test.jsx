@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { createFuelStation } from '../fakeApi/mapFactories';
 import { renderApp } from '../renderApp';
+import { pressButton } from '../userActions';
 import {
   getMarker,
   listMarkerTitles,
   moveMap,
   planRoute,
-  pressControl,
   renderMapInUtrecht,
 } from './mapActions';
 
@@ -50,8 +50,8 @@ test('acceptance check 12: Navigate opens the external maps app', async () => {
   const { user, platform } = await renderMapInUtrecht();
   await planRoute(user);
 
-  await pressControl(user, 'button', 'Navigate');
-  await pressControl(user, 'button', 'Google Maps');
+  await pressButton(user, 'Navigate');
+  await pressButton(user, 'Google Maps');
 
   expect(platform.links.openUrl).toHaveBeenCalledWith(
     'https://www.google.com/maps/dir/?api=1&destination=51.44,5.47&travelmode=driving',

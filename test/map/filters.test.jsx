@@ -5,18 +5,18 @@ import {
   createConnector,
   createFuelStation,
 } from '../fakeApi/mapFactories';
+import { pressButton, pressControl } from '../userActions';
 import {
   getMarker,
   listMarkerTitles,
   openLocation,
-  pressControl,
   renderMapInUtrecht,
 } from './mapActions';
 
 async function applyFilter(user, name, role = 'radio') {
-  await pressControl(user, 'button', /Filters/);
+  await pressButton(user, /Filters/);
   await pressControl(user, role, name);
-  await pressControl(user, 'button', 'Done');
+  await pressButton(user, 'Done');
 }
 
 function createApiWithServices(...services) {

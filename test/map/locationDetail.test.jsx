@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { LOCATION_POLLING_INTERVAL_MS } from '../../src/config/map';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import {
   createChargeLocation,
@@ -8,12 +9,8 @@ import {
   createWash,
 } from '../fakeApi/mapFactories';
 import { advanceTime } from '../renderApp';
-import {
-  getMarker,
-  openLocation,
-  pressControl,
-  renderMapInUtrecht,
-} from './mapActions';
+import { pressButton } from '../userActions';
+import { getMarker, openLocation, renderMapInUtrecht } from './mapActions';
 
 async function renderDetail(location) {
   const api = createFakeApi();
@@ -43,6 +40,12 @@ test('a fuel station shows its address, opening state, network, distance and pri
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+test('a location that is named after its address shows it once', async () => {
+  await renderDetail(createFuelStation({ name: 'Croeselaan 6' }));
+
+  expect(screen.getByText('Utrecht · 1.3 km')).toBeOnTheScreen();
 });
 
 test('a zone shows its code, tariff, paid hours and boundary', async () => {
@@ -133,7 +136,7 @@ test('availability updates while the detail is open', async () => {
   await renderDetail(location);
 
   location.connectors[0].status = 'offline';
-  await advanceTime(20000);
+  await advanceTime(LOCATION_POLLING_INTERVAL_MS);
 
   expect(getMarker(/Laadplein Jaarbeurs/)).toHaveTextContent(/1\/3/);
 });
@@ -142,7 +145,7 @@ test('a location that left the policy offers no actions', async () => {
   const { api } = await renderDetail(createFuelStation());
 
   api.state.policy.services = ['charge'];
-  await advanceTime(20000);
+  await advanceTime(LOCATION_POLLING_INTERVAL_MS);
 
   expect(screen.getByText('This place is not available')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Pay with card' })).toBeNull();
@@ -154,8 +157,8 @@ test.each([
 ])('Navigate opens %s', async (name, expectedUrl) => {
   const { user, platform } = await renderDetail(createFuelStation());
 
-  await pressControl(user, 'button', 'Navigate');
-  await pressControl(user, 'button', name);
+  await pressButton(user, 'Navigate');
+  await pressButton(user, name);
 
   expect(platform.links.openUrl).toHaveBeenCalledWith(expectedUrl);
 });
@@ -166,8 +169,8 @@ test('a maps app that is not installed is reported', async () => {
     new Error('No handler for scheme=waze'),
   );
 
-  await pressControl(user, 'button', 'Navigate');
-  await pressControl(user, 'button', 'Waze');
+  await pressButton(user, 'Navigate');
+  await pressButton(user, 'Waze');
 
   expect(screen.getByText(/Waze did not open/)).toBeOnTheScreen();
 });
@@ -175,7 +178,7 @@ test('a maps app that is not installed is reported', async () => {
 test('Pay with card opens the payment screen', async () => {
   const { user } = await renderDetail(createGarage());
 
-  await pressControl(user, 'button', 'Pay with card');
+  await pressButton(user, 'Pay with card');
 
   expect(
     screen.getByRole('heading', { name: 'Pay with card' }),

@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { LOCATION_POLLING_INTERVAL_MS } from '../../src/config/map';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import {
   createFuelStation,
@@ -8,18 +9,17 @@ import {
 } from '../fakeApi/mapFactories';
 import { createFakePlatform } from '../fakePlatform/createFakePlatform';
 import { advanceTime, renderApp, setAppState } from '../renderApp';
+import { pressButton, pressControl } from '../userActions';
 import {
   emitRegion,
   getMarker,
   listMarkerTitles,
   moveMap,
   openLocation,
-  pressControl,
   renderMapInUtrecht,
   waitForDebounce,
 } from './mapActions';
 
-const POLLING_INTERVAL_MS = 20000;
 const AMSTERDAM = { lat: 52.37, lon: 4.9 };
 
 function createApiWithThreeCities() {
@@ -73,7 +73,7 @@ test('each of the locations at one coordinate can be opened', async () => {
   const { user } = await renderMapInUtrecht({ api });
 
   await openLocation(user, /Tankpunt Lage Weide.*and 1 more here/);
-  await pressControl(user, 'button', /Wasstraat De Meern/);
+  await pressButton(user, /Wasstraat De Meern/);
 
   expect(
     screen.getByRole('heading', { name: 'Wasstraat De Meern' }),
@@ -133,7 +133,7 @@ describe('marker renders', () => {
     api.state.locations.find(
       ({ type }) => type === 'charge',
     ).connectors[0].status = 'occupied';
-    await advanceTime(POLLING_INTERVAL_MS);
+    await advanceTime(LOCATION_POLLING_INTERVAL_MS);
 
     expect(listRenderedLabels()).toEqual([
       expect.stringMatching(/^Laadplein Jaarbeurs.*1 of 3 free/),
@@ -164,7 +164,7 @@ test('the map is not polled in the background', async () => {
   await setAppState('background');
   const requestCount = api.getRequests('listLocations').length;
 
-  await advanceTime(3 * POLLING_INTERVAL_MS);
+  await advanceTime(3 * LOCATION_POLLING_INTERVAL_MS);
 
   expect(api.getRequests('listLocations')).toHaveLength(requestCount);
 });
@@ -191,7 +191,7 @@ test('an area that failed to load loads on a retry', async () => {
   ).toBeOnTheScreen();
 
   stopRefusing();
-  await pressControl(user, 'button', 'Try again');
+  await pressButton(user, 'Try again');
 
   expect(listMarkerTitles()).toEqual(['Amsterdam', 'Eindhoven', 'Utrecht']);
 });

@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeApi } from '../fakeApi/createFakeApi';
-import { createFuelStation } from '../fakeApi/mapFactories';
+import {
+  createChargeLocation,
+  createConnector,
+  createFuelStation,
+} from '../fakeApi/mapFactories';
 import { renderApp, triggerEvent } from '../renderApp';
-import { listRowLabels, pressControl, renderMapInUtrecht } from './mapActions';
+import { pressButton, pressControl } from '../userActions';
+import { listRowLabels, renderMapInUtrecht } from './mapActions';
 
 const createStation = (name, lat, centsPerLitre) =>
   createFuelStation({
@@ -25,7 +30,7 @@ function createApiWithStations() {
 test('the list is ordered by distance from the driver', async () => {
   const { user } = await renderMapInUtrecht({ api: createApiWithStations() });
 
-  await pressControl(user, 'button', '3 places nearby');
+  await pressButton(user, '3 places nearby');
 
   expect(listRowLabels()).toEqual([
     'Unpriced, Fuel station, 110 m',
@@ -36,7 +41,7 @@ test('the list is ordered by distance from the driver', async () => {
 
 test('by price, an unknown price comes last', async () => {
   const { user } = await renderMapInUtrecht({ api: createApiWithStations() });
-  await pressControl(user, 'button', '3 places nearby');
+  await pressButton(user, '3 places nearby');
 
   await pressControl(user, 'radio', 'Cheapest');
 
@@ -47,11 +52,23 @@ test('by price, an unknown price comes last', async () => {
   ]);
 });
 
+test('a row shows the power as the connector is labelled', async () => {
+  const api = createFakeApi();
+  api.state.locations = [
+    createChargeLocation({ connectors: [createConnector({ kw: 3.7 })] }),
+  ];
+  const { user } = await renderMapInUtrecht({ api });
+
+  await pressButton(user, '1 place nearby');
+
+  expect(screen.getByText(/3\.7 kW/)).toBeOnTheScreen();
+});
+
 test('a row opens its location', async () => {
   const { user } = await renderMapInUtrecht({ api: createApiWithStations() });
-  await pressControl(user, 'button', '3 places nearby');
+  await pressButton(user, '3 places nearby');
 
-  await pressControl(user, 'button', /^Cheap,.*km$/);
+  await pressButton(user, /^Cheap,.*km$/);
 
   expect(screen.getByRole('heading', { name: 'Cheap' })).toBeOnTheScreen();
 });
@@ -59,7 +76,7 @@ test('a row opens its location', async () => {
 test('without a position the list says where its distances start', async () => {
   const { user } = await renderApp();
 
-  await pressControl(user, 'button', '5 places in view');
+  await pressButton(user, '5 places in view');
 
   expect(
     screen.getByText('Distances are from the centre of the map.'),
@@ -71,7 +88,7 @@ test('an empty list says what to do', async () => {
   api.state.locations = [];
   const { user } = await renderMapInUtrecht({ api });
 
-  await pressControl(user, 'button', 'No places nearby');
+  await pressButton(user, 'No places nearby');
 
   expect(
     screen.getByText(/Move the map or change your filters/),
@@ -83,7 +100,7 @@ test('offline, the list shows the saved markers', async () => {
   const { user } = await renderMapInUtrecht({ api });
   await triggerEvent(() => api.setOffline(true));
 
-  await pressControl(user, 'button', '3 places nearby');
+  await pressButton(user, '3 places nearby');
 
   expect(listRowLabels()).toHaveLength(3);
   expect(

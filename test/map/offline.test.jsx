@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { createFuelStation, UTRECHT } from '../fakeApi/mapFactories';
 import { triggerEvent } from '../renderApp';
+import { pressControl } from '../userActions';
 import {
   listMarkerTitles,
   moveMap,
   openLocation,
-  pressControl,
   renderMapInUtrecht,
 } from './mapActions';
 
@@ -94,6 +94,20 @@ test('markers visited under a wider region are not shown', async () => {
   await triggerEvent(() => api.setOffline(true));
 
   await moveMap(paris);
+
+  expect(listMarkerTitles()).toEqual([]);
+});
+
+test('a narrowed region hides its markers even if they fail to load again', async () => {
+  const api = createFakeApi();
+  api.state.locations = [createFuelStation({ countryCode: 'DE' })];
+  await renderMapInUtrecht({ api });
+  api.state.policy.region = 'NL';
+  api.refuse('listLocations', { status: 503, code: 'service_unavailable' });
+
+  await triggerEvent(() =>
+    api.emit('invalidate', { tags: ['Policy', 'Locations'] }),
+  );
 
   expect(listMarkerTitles()).toEqual([]);
 });

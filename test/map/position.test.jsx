@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { EINDHOVEN, UTRECHT } from '../fakeApi/mapFactories';
 import { createFakePlatform } from '../fakePlatform/createFakePlatform';
 import { renderApp, setAppState, triggerEvent } from '../renderApp';
-import { pressControl, renderMapInUtrecht } from './mapActions';
+import { pressButton } from '../userActions';
+import { renderMapInUtrecht } from './mapActions';
 
 function renderWithPermission(status, answer) {
   const platform = createFakePlatform();
@@ -41,7 +42,7 @@ test('the locate button centers on the current position', async () => {
   const { user, platform } = await renderMapInUtrecht();
   await movePhone(platform, EINDHOVEN);
 
-  await pressControl(user, 'button', 'Show my location');
+  await pressButton(user, 'Show my location');
 
   expect(listCameraCenters(platform)).toEqual([UTRECHT, EINDHOVEN]);
 });
@@ -49,7 +50,7 @@ test('the locate button centers on the current position', async () => {
 test('the locate button says when there is no position yet', async () => {
   const { user } = await renderApp();
 
-  await pressControl(user, 'button', 'Show my location');
+  await pressButton(user, 'Show my location');
 
   expect(screen.getByText(/No location yet/)).toBeOnTheScreen();
 });
@@ -74,7 +75,7 @@ test('the reason is shown before the permission is requested', async () => {
 test('granting the permission centers the map', async () => {
   const { user, platform } = await renderWithPermission('denied', 'granted');
 
-  await pressControl(user, 'button', 'Use my location');
+  await pressButton(user, 'Use my location');
   await movePhone(platform, UTRECHT);
 
   expect(listCameraCenters(platform)).toEqual([UTRECHT]);
@@ -82,11 +83,11 @@ test('granting the permission centers the map', async () => {
 
 test('after a refusal the prompt returns only for the locate button', async () => {
   const { user, restartApp } = await renderWithPermission('denied', 'denied');
-  await pressControl(user, 'button', 'Use my location');
+  await pressButton(user, 'Use my location');
   await restartApp();
   expect(screen.queryByText('See what is near you')).toBeNull();
 
-  await pressControl(user, 'button', 'Show my location');
+  await pressButton(user, 'Show my location');
 
   expect(screen.getByText('See what is near you')).toBeOnTheScreen();
 });
@@ -94,9 +95,21 @@ test('after a refusal the prompt returns only for the locate button', async () =
 test('a blocked permission leads to the settings', async () => {
   const { user, platform } = await renderWithPermission('blocked');
 
-  await pressControl(user, 'button', 'Open settings');
+  await pressButton(user, 'Open settings');
 
   expect(platform.permissions.openSettings).toHaveBeenCalledTimes(1);
+});
+
+// Android reports 'blocked' only for a request, and each request pauses the app.
+test('a request that reveals a blocked permission leads to the settings', async () => {
+  const { user, platform } = await renderWithPermission('denied');
+  platform.permissions.requestPermission.mockResolvedValue('blocked');
+
+  await pressButton(user, 'Use my location');
+  await setAppState('background');
+  await setAppState('active');
+
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeEnabled();
 });
 
 test('a permission granted in the settings applies on return', async () => {

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { advanceTime, renderApp, triggerEvent } from '../renderApp';
+import { pressButton } from '../userActions';
 import {
   planRoute,
-  pressControl,
   renderMapInUtrecht,
   searchDestination,
   waitForDebounce,
@@ -53,7 +53,7 @@ test('a geocoder outage has its own message and a retry', async () => {
   expect(screen.getByText(/^Search is/)).toBeOnTheScreen();
 
   stopRefusing();
-  await pressControl(user, 'button', 'Try again');
+  await pressButton(user, 'Try again');
 
   expect(screen.getByRole('button', { name: /Eindhoven/ })).toBeOnTheScreen();
 });
@@ -64,7 +64,7 @@ test('without a position the search asks for a starting point', async () => {
 
   await user.type(screen.getByLabelText('Where from?'), 'Utr');
   await waitForDebounce();
-  await pressControl(user, 'button', /Utrecht/);
+  await pressButton(user, /Utrecht/);
 
   expect(api.getRequests('getRoute')[0].query).toMatchObject({
     originLat: 52.09,
@@ -79,7 +79,7 @@ test('a destination is offered again after a restart', async () => {
   await planRoute(user, 'Eindhoven');
   await restartApp();
 
-  await pressControl(user, 'button', 'Where to?');
+  await pressButton(user, 'Where to?');
 
   expect(screen.getByRole('button', { name: /Eindhoven/ })).toBeOnTheScreen();
 });
@@ -87,9 +87,9 @@ test('a destination is offered again after a restart', async () => {
 test('recent destinations can be cleared', async () => {
   const { user } = await renderMapInUtrecht();
   await planRoute(user, 'Eindhoven');
-  await pressControl(user, 'button', 'Eindhoven');
+  await pressButton(user, 'Eindhoven');
 
-  await pressControl(user, 'button', 'Clear recent destinations');
+  await pressButton(user, 'Clear recent destinations');
 
   expect(screen.queryByRole('button', { name: /Eindhoven/ })).toBeNull();
 });

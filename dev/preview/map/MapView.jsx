@@ -66,6 +66,7 @@ export default function MapView({
   testID,
   initialRegion,
   mapPadding = NO_PADDING,
+  onLayout,
   onMapReady,
   onPanDrag,
   onRegionChangeComplete,
@@ -133,7 +134,7 @@ export default function MapView({
   }, [map]);
 
   return (
-    <View style={style}>
+    <View onLayout={onLayout} style={style}>
       {map && <BaseMap map={map} />}
       <div
         ref={containerRef}

@@ -17,21 +17,10 @@ const OPENING_STATE_INTERVAL_MS = 60000;
 export default function LocationHeader({ location, position }) {
   const { t } = useTranslation('map');
   const { formatDistance } = useFormatters();
-  const { formatAmount, getTitle } = useLocationTexts();
+  const { formatAddress, formatAmount, getTitle } = useLocationTexts();
   const now = useNow(OPENING_STATE_INTERVAL_MS);
-  const {
-    type,
-    name,
-    address,
-    city,
-    network,
-    operatorName,
-    openingState,
-    price,
-    washType,
-  } = location;
-  const title = getTitle(location);
-  const addressText = joinTexts([title === name ? address : name, city], ', ');
+  const { type, name, network, operatorName, openingState, price, washType } =
+    location;
   const distanceMeters =
     position && getLocationDistanceMeters(position, location);
   const distanceText =
@@ -46,11 +35,11 @@ export default function LocationHeader({ location, position }) {
         <IconTile {...getTypeAppearance(type)} />
         <View style={styles.texts}>
           <AppText role="heading" variant="heading">
-            {title}
+            {getTitle(location)}
           </AppText>
           <AppText variant="caption" color="onSurfaceVariant">
             {joinTexts([
-              addressText || t(`types.${type}`),
+              formatAddress(location) || t(`types.${type}`),
               !isZone && distanceText,
             ])}
           </AppText>

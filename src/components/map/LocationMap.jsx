@@ -1,8 +1,7 @@
-import { useMemo, useRef, useState, useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS } from '../../config/theme';
 import useLocationTexts from '../../hooks/useLocationTexts';
 import usePlatform from '../../hooks/usePlatform';
@@ -29,7 +28,6 @@ const buildLocationRegion = location =>
 export default function LocationMap({ location, position }) {
   const { t } = useTranslation('map');
   const zoneColor = useTheme().tones.park.text;
-  const insets = useSafeAreaInsets();
   const { Polygon } = usePlatform().map;
   const { describeLocation, getMarkerLabel } = useLocationTexts();
   const mapRef = useRef(null);
@@ -62,12 +60,7 @@ export default function LocationMap({ location, position }) {
       <MapCanvas
         ref={mapRef}
         initialRegion={buildLocationRegion(location)}
-        mapPadding={{
-          top: insets.top,
-          right: 0,
-          bottom: RADIUS.sheet,
-          left: 0,
-        }}
+        paddingBottom={RADIUS.sheet}
         onMapReady={() => setIsReady(true)}
       >
         {polygons.map((polygon, index) => (

@@ -23,11 +23,11 @@ export default function LocationRow({
     formatPrice,
     getTitle,
   } = useLocationTexts();
-  const { type, network, isCheapest } = location;
+  const { type, network, maxKw, isCheapest } = location;
   const availability = formatAvailability(location);
   const cheapestText = isCheapest && t('route.cheapest');
   const summary =
-    formatPower(location) ??
+    formatPower(maxKw) ??
     (network === 'none' ? t(`types.${type}`) : t(`networks.${network}`));
 
   const renderBadge = () => {

@@ -54,7 +54,7 @@ export default function MarkerLayer({
     const otherCount = otherLocations.length;
     return {
       ...getMarkerAppearance(location),
-      label: (route && formatPower(location)) ?? getMarkerLabel(location),
+      label: (route && formatPower(location.maxKw)) ?? getMarkerLabel(location),
       otherCount,
       description: joinTexts(
         [

@@ -15,6 +15,7 @@ import ChipGroup from '../common/ChipGroup';
 import LocationList from './LocationList';
 import SheetMessage from './SheetMessage';
 import SheetSkeleton from './SheetSkeleton';
+import StaleListNote from './StaleListNote';
 
 const SORTS = ['distance', 'price'];
 
@@ -75,11 +76,7 @@ export default function NearbyList({
           {t('nearby.fromMapCenter')}
         </AppText>
       )}
-      {error && locations && (
-        <AppText variant="caption" color="warning">
-          {t('nearby.stale')}
-        </AppText>
-      )}
+      {error && locations && <StaleListNote />}
     </View>
   );
 
@@ -97,7 +94,6 @@ const styles = StyleSheet.create({
   header: {
     gap: 8,
     paddingHorizontal: SIZE.screenPadding,
-
     paddingBottom: 2,
   },
 });

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import useThemedStyles from '../../hooks/useThemedStyles';
 import StaticMarker from './StaticMarker';
 
@@ -8,9 +9,11 @@ const HALO_SIZE = 42;
 /** The driver's position, or the start of a route. */
 function PositionMarker({ point, label }) {
   const styles = useThemedStyles(createStyles);
+  const { colors } = useTheme();
 
   return (
     <StaticMarker
+      key={colors.route}
       lat={point.lat}
       lon={point.lon}
       width={HALO_SIZE}

@@ -22,6 +22,13 @@ export default function PositionPrompt({
   const dismissPrompt = () => dispatch(positionPromptDismissed());
   useAnnouncement(title);
 
+  // The system may block a request without a dialog; the prompt then offers the settings.
+  async function handleAllow() {
+    if ((await onRequestPermission()) !== 'blocked') {
+      dismissPrompt();
+    }
+  }
+
   return (
     <View style={styles.card}>
       <ScrollView alwaysBounceVertical={false}>
@@ -46,7 +53,7 @@ export default function PositionPrompt({
           <Button
             size="small"
             label={t('position.allow')}
-            onPress={() => onRequestPermission().then(dismissPrompt)}
+            onPress={handleAllow}
           />
         ) : (
           <Button

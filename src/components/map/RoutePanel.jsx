@@ -13,12 +13,13 @@ import LocationList from './LocationList';
 import NavigateButton from './NavigateButton';
 import SheetMessage from './SheetMessage';
 import SheetSkeleton from './SheetSkeleton';
+import StaleListNote from './StaleListNote';
 
 /** The map sheet's content for a trip. Navigate works also when there is no route to draw. */
 export default function RoutePanel({
   sheet,
   trip,
-  routeState: { route, error, refetch },
+  routeState: { route, hasLoadedStops, error, refetch },
 }) {
   const { t } = useTranslation('map');
   const navigation = useNavigation();
@@ -26,6 +27,9 @@ export default function RoutePanel({
   const getErrorMessage = useErrorMessage();
 
   function renderStatus() {
+    if (error && route?.stops.length > 0) {
+      return <StaleListNote style={styles.staleNote} />;
+    }
     if (error) {
       const isFinal = isRefusal(error);
       return (
@@ -38,7 +42,10 @@ export default function RoutePanel({
         />
       );
     }
-    if (route?.stops.length === 0) {
+    if (!hasLoadedStops) {
+      return <SheetSkeleton />;
+    }
+    if (route.stops.length === 0) {
       return (
         <SheetMessage
           icon="map-search-outline"
@@ -47,7 +54,7 @@ export default function RoutePanel({
         />
       );
     }
-    return route ? null : <SheetSkeleton />;
+    return null;
   }
 
   const footer = (
@@ -120,6 +127,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   navigateButton: { minHeight: SIZE.touchTarget },
+  staleNote: { paddingHorizontal: SIZE.screenPadding },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

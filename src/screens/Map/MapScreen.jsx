@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import Screen from '../../components/layout/Screen';
 import LocationChooser from '../../components/map/LocationChooser';
@@ -19,18 +18,15 @@ import ServiceChips from '../../components/map/ServiceChips';
 import SessionBar from '../../components/sessions/SessionBar';
 import { SIZE } from '../../config/theme';
 import useMapCamera from '../../hooks/useMapCamera';
-import useMapSheet, { getCollapsedHeight } from '../../hooks/useMapSheet';
+import useMapPadding from '../../hooks/useMapPadding';
+import useMapSheet from '../../hooks/useMapSheet';
 import usePosition from '../../hooks/usePosition';
 import useTripRoute from '../../hooks/useTripRoute';
 import useViewportLocations from '../../hooks/useViewportLocations';
 import { selectTrip } from '../../store/slices/tripSlice';
 
-const SEARCH_AND_CHIPS_HEIGHT = 116;
-const ROUTE_MARGIN = 30;
-
 export default function MapScreen({ navigation }) {
   const { t } = useTranslation('map');
-  const insets = useSafeAreaInsets();
   const [chooser, setChooser] = useState({ isVisible: false, locations: [] });
   const positionState = usePosition();
   const trip = useSelector(selectTrip);
@@ -38,20 +34,9 @@ export default function MapScreen({ navigation }) {
   const sheet = useMapSheet(trip);
   const { position } = positionState;
   const { route } = routeState;
-
-  // Constant, because a change of mapPadding moves the camera on Android.
-  const mapPadding = {
-    top: insets.top + SEARCH_AND_CHIPS_HEIGHT,
-    right: 0,
-    bottom: getCollapsedHeight(),
-    left: 0,
-  };
-  const routePadding = {
-    top: ROUTE_MARGIN,
-    right: ROUTE_MARGIN,
-    bottom: ROUTE_MARGIN + sheet.halfOpenHeight - mapPadding.bottom,
-    left: ROUTE_MARGIN,
-  };
+  const { topInset, routePadding, canvasProps } = useMapPadding(
+    sheet.halfOpenHeight,
+  );
   const camera = useMapCamera({ position, trip, route, routePadding });
   const viewport = useViewportLocations(camera.bbox);
 
@@ -79,11 +64,12 @@ export default function MapScreen({ navigation }) {
   }
 
   return (
-    <Screen>
+    // The keyboard of the search is still open when the map fits a new route.
+    <Screen avoidsKeyboard={false}>
       <MapCanvas
         testID="map"
-        mapPadding={mapPadding}
         onPanDrag={handlePanDrag}
+        {...canvasProps}
         {...camera.mapProps}
       >
         {route && <RouteOverlay trip={trip} line={route.coordinates} />}
@@ -110,7 +96,7 @@ export default function MapScreen({ navigation }) {
           <SessionBar />
         </View>
       </View>
-      <MapSheet sheet={sheet} topInset={mapPadding.top}>
+      <MapSheet sheet={sheet} topInset={topInset}>
         {trip ? (
           <RoutePanel sheet={sheet} trip={trip} routeState={routeState} />
         ) : (

@@ -1,23 +1,22 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { signedOut } from './authSlice';
-
-const initialState = { position: null, permissionStatus: null };
 
 const positionSlice = createSlice({
   name: 'position',
-  initialState,
+  initialState: { position: null, permissionStatus: null },
   reducers: {
     positionChanged(state, { payload: position }) {
       state.position = position;
     },
-    locationPermissionChanged(state, { payload: permissionStatus }) {
-      state.permissionStatus = permissionStatus;
-      if (permissionStatus !== 'granted') {
+    locationPermissionChanged(state, { payload: status }) {
+      // Android reports 'blocked' only for a request; a check reports it as 'denied'.
+      const isStillBlocked =
+        state.permissionStatus === 'blocked' && status === 'denied';
+      state.permissionStatus = isStillBlocked ? 'blocked' : status;
+      if (status !== 'granted') {
         state.position = null;
       }
     },
   },
-  extraReducers: builder => builder.addCase(signedOut, () => initialState),
 });
 
 export const { positionChanged, locationPermissionChanged } =

@@ -1,5 +1,4 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { signedOut } from './authSlice';
 
 /** The `{origin, destination}` of the route on the map, or null. */
 const tripSlice = createSlice({
@@ -9,7 +8,6 @@ const tripSlice = createSlice({
     tripPlanned: (state, { payload: trip }) => trip,
     tripCleared: () => null,
   },
-  extraReducers: builder => builder.addCase(signedOut, () => null),
 });
 
 export const { tripPlanned, tripCleared } = tripSlice.actions;
