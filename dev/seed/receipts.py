@@ -6,7 +6,7 @@ from random import Random
 
 from PIL import Image, ImageDraw, ImageFilter, ImageFont
 
-from ritpas.statements.fonts import MAIN_FONT_PATH
+from ritpas.statements.fonts import BOLD_FONT_PATH, REGULAR_FONT_PATH
 
 PHOTO_SIZE = (900, 1100)
 PAPER_WIDTH, PAPER_HEIGHT = 580, 930
@@ -20,18 +20,13 @@ def format_euros(cents: int) -> str:
     return f"€ {cents // 100},{cents % 100:02}"
 
 
-def load_font(size: int, style: str = "Regular") -> ImageFont.FreeTypeFont:
-    font = ImageFont.truetype(MAIN_FONT_PATH, size)
-    font.set_variation_by_name(style)
-    return font
-
-
 def draw_paper(merchant: str, item: str, amount_cents: int, day: date) -> Image.Image:
     random = Random(f"{merchant}{day}")
     paper = Image.new("RGBA", (PAPER_WIDTH, PAPER_HEIGHT), PAPER_COLOR)
     canvas = ImageDraw.Draw(paper)
     center, right = PAPER_WIDTH / 2, PAPER_WIDTH - PADDING
-    body_font, bold_font = load_font(28), load_font(42, "Bold")
+    body_font = ImageFont.truetype(REGULAR_FONT_PATH, 27)
+    bold_font = ImageFont.truetype(BOLD_FONT_PATH, 38)
 
     canvas.text((center, 90), merchant, INK_COLOR, bold_font, anchor="mm")
     canvas.text((center, 146), f"{day:%d-%m-%Y}", INK_COLOR, body_font, anchor="mm")

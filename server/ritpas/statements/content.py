@@ -5,10 +5,11 @@ from dataclasses import dataclass
 from decimal import Decimal
 from itertools import count
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 
 from ritpas.accounts.models import Company, User
 from ritpas.claims.models import ExpenseClaim
+from ritpas.core.clock import get_day_start
 from ritpas.core.database import db
 from ritpas.statements.periods import Period
 from ritpas.statements.texts import Translator
@@ -32,6 +33,8 @@ class StatementContent:
     period: Period
     translator: Translator
     lines: Sequence[StatementLine]
+    # Refunds and corrections that occurred in the period, but count in an earlier month.
+    correction_lines: Sequence[StatementLine]
 
 
 def convert_to_euros(cents: int) -> Decimal:
@@ -39,25 +42,40 @@ def convert_to_euros(cents: int) -> Decimal:
 
 
 def load_content(user: User, period: Period) -> StatementContent:
-    """Select by budget month and omit what was not spent, so the totals equal the app's."""
-    rows = db.session.execute(
+    """Select by budget month and omit what was not spent, as the app's month totals do."""
+    select_spent = (
         select(Transaction, ExpenseClaim)
         .outerjoin(ExpenseClaim, ExpenseClaim.id == Transaction.claim_id)
-        .where(
-            Transaction.user_id == user.id,
-            Transaction.budget_month >= period.start_date,
-            Transaction.budget_month < period.end_date,
-            Transaction.status.in_(SPENT_STATUSES),
-        )
+        .where(Transaction.user_id == user.id, Transaction.status.in_(SPENT_STATUSES))
         .order_by(Transaction.occurred_at, Transaction.id)
     )
+    select_period = select_spent.where(
+        Transaction.budget_month >= period.start_date, Transaction.budget_month < period.end_date
+    )
+    select_corrections = select_spent.where(
+        Transaction.budget_month < period.start_date,
+        Transaction.occurred_at >= get_day_start(period.start_date),
+        Transaction.occurred_at < get_day_start(period.end_date),
+    )
     translator = Translator(user.locale)
+    return StatementContent(
+        user=user,
+        company=user.linked_company,
+        period=period,
+        translator=translator,
+        lines=load_lines(translator, select_period),
+        correction_lines=load_lines(translator, select_corrections),
+    )
+
+
+def load_lines(
+    translator: Translator, select_rows: Select[Transaction, ExpenseClaim]
+) -> list[StatementLine]:
     receipt_numbers = count(1)
-    lines = [
+    return [
         build_line(translator, transaction, claim, next(receipt_numbers) if claim else None)
-        for transaction, claim in rows
+        for transaction, claim in db.session.execute(select_rows)
     ]
-    return StatementContent(user, user.linked_company, period, translator, lines)
 
 
 def build_line(

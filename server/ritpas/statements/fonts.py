@@ -1,43 +1,27 @@
-"""The PDF's fonts: Noto Sans, and the Noto font of every other script that its text uses."""
+"""The PDF's font: DejaVu Sans, from Matplotlib's data directory."""
 
-from functools import cache
-from importlib.resources import files
+import unicodedata
+from collections.abc import Container
 from pathlib import Path
 
-import uharfbuzz  # type: ignore[import-untyped]
+from matplotlib import get_data_path
 
-NOTO_DIRECTORY = Path(str(files("manimgx_fonts")))
-NOTO_CJK_DIRECTORY = Path(str(files("noto_cjk_sans_jp_regular")))
-MAIN_FONT_PATH = NOTO_DIRECTORY / "NotoSans[wght].ttf"
-FALLBACK_FONT_PATHS = [*sorted(NOTO_DIRECTORY.glob("*.ttf")), *NOTO_CJK_DIRECTORY.glob("*.otf")]
-BOLD_WEIGHT = 650
+FONT_DIRECTORY = Path(get_data_path(), "fonts", "ttf")
+REGULAR_FONT_PATH = FONT_DIRECTORY / "DejaVuSans.ttf"
+BOLD_FONT_PATH = FONT_DIRECTORY / "DejaVuSans-Bold.ttf"
 
-
-def load_face(font_path: Path) -> uharfbuzz.Face:
-    return uharfbuzz.Face(uharfbuzz.Blob.from_file_path(font_path))
+# Without text shaping, the letters of these bidirectional classes would print in reverse order.
+RIGHT_TO_LEFT_CLASSES = ("R", "AL")
 
 
-@cache
-def get_code_points(font_path: Path) -> frozenset[int]:
-    return frozenset(load_face(font_path).unicodes)
+def is_printable(character: str, font_code_points: Container[int]) -> bool:
+    if unicodedata.bidirectional(character) in RIGHT_TO_LEFT_CLASSES:
+        return False
+    return character == "\n" or ord(character) in font_code_points
 
 
-@cache
-def build_bold_font() -> bytes:
-    """Instantiate the variable main font with HarfBuzz; fpdf2's own instancer takes seconds."""
-    face = load_face(MAIN_FONT_PATH)
-    subset_input = uharfbuzz.SubsetInput()
-    subset_input.keep_everything()
-    subset_input.pin_axis_location(face, "wght", BOLD_WEIGHT)
-    return bytes(uharfbuzz.subset(face, subset_input).blob.data)
-
-
-def list_fallback_font_paths(text: str) -> list[Path]:
-    """Return the fonts for those characters of `text` that the main font lacks."""
-    missing_code_points = set(map(ord, text)) - get_code_points(MAIN_FONT_PATH)
-    font_paths = []
-    for font_path in FALLBACK_FONT_PATHS:
-        if missing_code_points & get_code_points(font_path):
-            missing_code_points -= get_code_points(font_path)
-            font_paths.append(font_path)
-    return font_paths
+def replace_unprintable_characters(text: str, font_code_points: Container[int]) -> str:
+    return "".join(
+        character if is_printable(character, font_code_points) else "\N{REPLACEMENT CHARACTER}"
+        for character in unicodedata.normalize("NFC", text)
+    )

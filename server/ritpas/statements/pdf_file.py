@@ -2,8 +2,6 @@
 
 from collections.abc import Sequence
 from datetime import date, timedelta
-from pathlib import Path
-from tempfile import TemporaryDirectory
 
 from babel.dates import format_date
 from babel.numbers import format_currency, format_decimal
@@ -21,26 +19,21 @@ UNKNOWN_AMOUNT = "\N{EN DASH}"
 # A table row must fit on one page, whatever its glyphs. The CSV file has the full text.
 MAX_DESCRIPTION_LENGTH = 100
 
-AMOUNT_COLUMNS = [Column("vat", 19, "RIGHT"), Column("amount", 23, "RIGHT")]
-SERVICE_COLUMNS = [Column("service", 116), Column("count", 20, "RIGHT"), *AMOUNT_COLUMNS]
+AMOUNT_COLUMNS = [Column("vat", 23, "RIGHT"), Column("amount", 25, "RIGHT")]
+SERVICE_COLUMNS = [Column("service", 110), Column("count", 20, "RIGHT"), *AMOUNT_COLUMNS]
 TRANSACTION_COLUMNS = [
     Column("date", 20),
     Column("service", 25),
-    Column("description", 68),
+    Column("description", 60),
     Column("details", 25),
     *AMOUNT_COLUMNS,
 ]
 
 
 def render_pdf(content: StatementContent) -> bytes:
-    user, company = content.user, content.company
-    letterhead_texts = [user.name, user.email, company.name, company.address, company.city]
-    text = "".join(filter(None, [*letterhead_texts, *map(describe_line, content.lines)]))
     pdf = StatementPdf(content.translator)
-    with TemporaryDirectory() as temporary_directory:
-        pdf.add_fonts(text, Path(temporary_directory))
-        PdfRenderer(content, pdf).add_pages()
-        return bytes(pdf.output())
+    PdfRenderer(content, pdf).add_pages()
+    return bytes(pdf.output())
 
 
 def is_domestic(line: StatementLine) -> bool:
@@ -49,16 +42,6 @@ def is_domestic(line: StatementLine) -> bool:
 
 def is_foreign(line: StatementLine) -> bool:
     return line.transaction.country_code not in (None, DOMESTIC_COUNTRY_CODE)
-
-
-def describe_line(line: StatementLine) -> str:
-    text = line.description
-    if is_foreign(line):
-        text += f" ({line.transaction.country_code})"
-    if line.claim and line.claim.note:
-        text += f" · {line.claim.note}"
-    text = " ".join(text.split())
-    return text if len(text) <= MAX_DESCRIPTION_LENGTH else f"{text[:MAX_DESCRIPTION_LENGTH]}…"
 
 
 class PdfRenderer:
@@ -82,6 +65,9 @@ class PdfRenderer:
             self.pdf.add_caption("pending_explanation")
         if not self.content.lines:
             self.pdf.add_heading("no_transactions")
+        if self.content.correction_lines:
+            self.add_transaction_table("corrections", self.content.correction_lines)
+            self.pdf.add_caption("corrections_explanation")
 
     def list_lines(self, status: TransactionStatus) -> Lines:
         return [line for line in self.content.lines if line.transaction.status == status]
@@ -137,9 +123,9 @@ class PdfRenderer:
     def add_transaction_table(self, heading_key: str, lines: Lines) -> None:
         rows = [
             [
-                self.format_date(get_business_date(line.transaction.occurred_at), "dd-MM-y"),
+                self.format_date(get_business_date(line.transaction.occurred_at)),
                 line.service_name,
-                describe_line(line),
+                self.format_description(line),
                 line.receipt_file_name or self.format_quantity(line),
                 *self.format_amounts([line]),
             ]
@@ -148,6 +134,17 @@ class PdfRenderer:
         total_row = [self.get_text("total"), "", "", "", *self.format_amounts(lines)]
         self.pdf.add_heading(heading_key)
         self.pdf.add_table(TRANSACTION_COLUMNS, [*rows, total_row])
+
+    def format_description(self, line: StatementLine) -> str:
+        text = line.description
+        if is_foreign(line):
+            text += f" ({line.transaction.country_code})"
+        if line.claim:
+            text += f", {self.get_text('receipt_dated', date=self.format_date(line.claim.date))}"
+        if line.claim and line.claim.note:
+            text += f" · {line.claim.note}"
+        text = " ".join(text.split())
+        return text if len(text) <= MAX_DESCRIPTION_LENGTH else f"{text[:MAX_DESCRIPTION_LENGTH]}…"
 
     def format_quantity(self, line: StatementLine) -> str:
         for quantity, unit in [(line.transaction.kwh, "kWh"), (line.transaction.litres, "l")]:
@@ -168,5 +165,5 @@ class PdfRenderer:
     def format_cents(self, cents: int) -> str:
         return format_currency(convert_to_euros(cents), "EUR", CURRENCY_PATTERN, self.locale)
 
-    def format_date(self, day: date, pattern: str) -> str:
+    def format_date(self, day: date, pattern: str = "dd-MM-y") -> str:
         return format_date(day, pattern, self.locale)

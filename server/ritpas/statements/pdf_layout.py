@@ -3,11 +3,17 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from pathlib import Path
+from typing import cast
 
 from fpdf import FPDF, FontFace
 from fpdf.enums import TableBordersLayout, VAlign, XPos, YPos
+from fpdf.fonts import TTFFont
 
-from ritpas.statements.fonts import MAIN_FONT_PATH, build_bold_font, list_fallback_font_paths
+from ritpas.statements.fonts import (
+    BOLD_FONT_PATH,
+    REGULAR_FONT_PATH,
+    replace_unprintable_characters,
+)
 from ritpas.statements.texts import Translator
 
 Color = tuple[int, int, int]
@@ -47,20 +53,12 @@ class StatementPdf(FPDF):
         self.c_margin = 0
         # Otherwise `{nb}` in a user's text is replaced by the page count.
         self.alias_nb_pages("")
+        self.add_font(FONT_FAMILY, "", REGULAR_FONT_PATH)
+        self.add_font(FONT_FAMILY, "B", BOLD_FONT_PATH)
 
-    def add_fonts(self, text: str, temporary_directory: Path) -> None:
-        """Load the fonts that `text` needs. `temporary_directory` must exist until `output`."""
-        bold_font_path = temporary_directory / "bold.ttf"
-        bold_font_path.write_bytes(build_bold_font())
-        self.add_font(FONT_FAMILY, "", MAIN_FONT_PATH)
-        self.add_font(FONT_FAMILY, "B", bold_font_path)
-
-        fallback_paths = list_fallback_font_paths(text)
-        for font_path in fallback_paths:
-            self.add_font(font_path.stem, "", font_path)
-        self.set_fallback_fonts([font_path.stem for font_path in fallback_paths], exact_match=False)
-        # Shaping joins Arabic letters and orders right-to-left text.
-        self.set_text_shaping(bool(fallback_paths))
+    def normalize_text(self, text: str) -> str:
+        """fpdf2 passes all text through this method, and would omit what the font lacks."""
+        return replace_unprintable_characters(text, cast(TTFFont, self.current_font).cmap)
 
     def footer(self) -> None:
         page_number = self.translator.get_text("page_number", number=self.page_no())
@@ -137,7 +135,7 @@ class StatementPdf(FPDF):
 
     def add_table(self, columns: Sequence[Column], rows: Sequence[Sequence[str]]) -> None:
         """The last row holds the totals. The header repeats on every page."""
-        self.set_font(FONT_FAMILY, "", 8)
+        self.set_font(FONT_FAMILY, "", 7.5)
         self.set_text_color(*INK)
         self.set_draw_color(*RULE)
         with self.table(

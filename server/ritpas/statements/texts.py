@@ -22,6 +22,7 @@ TEXTS = {
     "domestic_vat": ("Nederlandse btw", "Dutch VAT"),
     "foreign_vat": ("Buitenlandse btw", "Foreign VAT"),
     "pending_transactions": ("Nog in behandeling", "Still pending"),
+    "corrections": ("Correcties op eerdere perioden", "Corrections to earlier periods"),
     "by_service": ("Per dienst", "By service"),
     "transactions": ("Transacties", "Transactions"),
     "no_transactions": (
@@ -44,6 +45,7 @@ TEXTS = {
     "status": ("Status", "Status"),
     "receipt": ("Bon", "Receipt"),
     "receipt_date": ("Datum bon", "Receipt date"),
+    "receipt_dated": ("bon van {date}", "receipt dated {date}"),
     "transaction_id": ("Transactie-ID", "Transaction ID"),
     "receipts_directory": ("bonnen", "receipts"),
     "receipt_file_name": ("bon-{number:03}.jpg", "receipt-{number:03}.jpg"),
@@ -69,8 +71,16 @@ TEXTS = {
         "The VAT of a claim is on the enclosed receipt.",
     ),
     "pending_explanation": (
-        "Deze bedragen kunnen nog wijzigen en tellen niet mee in het totaal.",
-        "These amounts can still change, and are not part of the total.",
+        "Deze bedragen kunnen nog veranderen en tellen niet mee in het totaal. "
+        "Vraag dit overzicht opnieuw aan zodra ze zijn verwerkt.",
+        "These amounts can still change, and are not part of the total. "
+        "Request this statement again once they are settled.",
+    ),
+    "corrections_explanation": (
+        "Deze bedragen tellen mee in de periode van de oorspronkelijke betaling, niet in dit "
+        "totaal. Vraag het overzicht van die periode opnieuw aan.",
+        "These amounts count in the period of the original payment, not in this total. "
+        "Request the statement of that period again.",
     ),
     "disclaimer": ("Dit overzicht is geen factuur.", "This statement is not an invoice."),
     "page_number": ("Pagina {number}", "Page {number}"),
