@@ -1,5 +1,7 @@
 """Converts an imported feature to column values."""
 
+import re
+
 import numpy as np
 import shapely
 from shapely.geometry import mapping, shape
@@ -20,6 +22,9 @@ BOUNDS_BY_COUNTRY = {
     "LU": BoundingBox(5.6, 49.4, 6.6, 50.3),
 }
 UNKNOWN_ADDRESS_TEXTS = frozenset({"onbekend", "unknown"})
+FULL_ADDRESS_PATTERN = re.compile(
+    r"(?P<street>.+), ((?P<postal_code>\d{4,5}( ?[A-Z]{2})?) )?(?P<city>.+)"
+)
 
 
 class InvalidFeatureError(Exception):
@@ -63,10 +68,29 @@ def build_zone_values(
     }
 
 
-def get_address(feature: Feature) -> str | None:
-    """Sources fill a missing address with the location's name or a placeholder."""
-    placeholders = UNKNOWN_ADDRESS_TEXTS | {feature.name.lower()}
-    return None if (feature.address or "").lower() in placeholders else feature.address
+def split_address(feature: Feature) -> tuple[str | None, str | None]:
+    """Return the street address and the postal code, also from `Neude 1, 3512 AD Utrecht`."""
+    if feature.address is None or feature.address.lower() in UNKNOWN_ADDRESS_TEXTS:
+        return None, feature.postal_code
+    match = FULL_ADDRESS_PATTERN.fullmatch(feature.address)
+    if match and match["city"] == feature.city:
+        return match["street"], feature.postal_code or match["postal_code"]
+    return feature.address, feature.postal_code
+
+
+def build_text_values(feature: Feature) -> ColumnValues:
+    address, postal_code = split_address(feature)
+    name = feature.name or address
+    if name is None:
+        raise InvalidFeatureError("name: required without an address")
+    # Sources fill a missing address with the name or the city.
+    placeholders = {text.lower() for text in (name, feature.city) if text}
+    return {
+        "name": name,
+        "address": address if address and address.lower() not in placeholders else None,
+        "postal_code": postal_code,
+        "city": feature.city,
+    }
 
 
 def build_feature_values(feature: Feature) -> ColumnValues:
@@ -81,15 +105,12 @@ def build_feature_values(feature: Feature) -> ColumnValues:
         "lon": point.x,
         "filter_mask": compute_imported_location_mask(feature.type, feature.network, prices),
         "country_code": feature.country_code,
-        "name": feature.name,
-        "address": get_address(feature),
-        "postal_code": feature.postal_code,
-        "city": feature.city,
         "network": feature.network,
         "time_zone": feature.time_zone or load_time_zone_by_country()[feature.country_code],
         "schedule": schedule if feature.opening_hours else None,
         "cents_per_litre_by_fuel": prices,
         "wash_type": feature.wash_type,
         "tariff_cents_per_hour": feature.tariff_cents_per_hour,
+        **build_text_values(feature),
         **build_zone_values(feature, geometry, point),
     }

@@ -114,7 +114,7 @@ class Feature(FeatureIdentity):
 
     geometry: Point | Polygon | MultiPolygon = Field(discriminator="type")
     type: Annotated[LocationType, IGNORE_CASE]
-    name: FeatureText
+    name: FeatureText | None = None
     country_code: Annotated[str, AfterValidator(validate_country_code)]
     network: Annotated[Network, IGNORE_CASE] = Network.NONE
     address: FeatureText | None = None

@@ -48,6 +48,13 @@ def test_large_import_reports_progress(import_features):
         ({"postalCode": "", "city": None}, {"postalCode": None, "city": None}),
         ({"address": "Tankpunt"}, {"address": None}),
         ({"address": "Onbekend"}, {"address": None}),
+        ({"address": "Utrecht", "city": "Utrecht"}, {"address": None, "city": "Utrecht"}),
+        (
+            {"address": "Neude 1, 3512AD Utrecht", "city": "Utrecht"},
+            {"address": "Neude 1", "postalCode": "3512AD"},
+        ),
+        ({"address": "Weg naar Utrecht", "city": "Utrecht"}, {"address": "Weg naar Utrecht"}),
+        ({"name": "", "address": "Neude 1"}, {"name": "Neude 1"}),
         ({"countryCode": "gb"}, {"countryCode": "GB", "timeZone": "Europe/London"}),
         ({"type": "park_zone", "zoneCode": 33012.0}, {"zoneCode": "33012", "boundary": None}),
         ({"geometry": {"type": "Point", "coordinates": [5.1, 52.1, 3.5]}}, {"lat": 52.1}),
@@ -72,7 +79,7 @@ def test_values_are_normalized(import_features, client, overrides, expected_fiel
 @pytest.mark.parametrize(
     ("overrides", "expected_reason"),
     [
-        ({"name": ""}, "name: Field required"),
+        ({"name": ""}, "name: required without an address"),
         ({"name": "a\0b"}, "name: must not contain control characters"),
         ({"type": "charge"}, "type: charge locations arrive by OCPI"),
         ({"type": "park_zone"}, "zoneCode: required for type=park_zone"),
