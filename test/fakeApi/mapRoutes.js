@@ -63,13 +63,14 @@ function summarizeConnectors(allConnectors, { connectorType, minKw = 0 }) {
   const connectors = allConnectors.filter(
     ({ type, kw }) => type === (connectorType ?? type) && kw >= minKw,
   );
-  const maxKw = Math.max(0, ...connectors.map(({ kw }) => kw));
-  const fastestConnector = connectors.find(({ kw }) => kw === maxKw);
+  const available = connectors.filter(({ status }) => status === 'available');
+  const candidates = available.length > 0 ? available : connectors;
+  const maxKw = Math.max(0, ...candidates.map(({ kw }) => kw));
+  const fastestConnector = candidates.find(({ kw }) => kw === maxKw);
   return {
     price: buildPrice(fastestConnector?.tariffCentsPerKwh, 'kwh'),
     evseCount: connectors.length,
-    availableCount: connectors.filter(({ status }) => status === 'available')
-      .length,
+    availableCount: available.length,
     maxKw,
   };
 }

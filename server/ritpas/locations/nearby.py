@@ -13,11 +13,7 @@ from ritpas.locations.geometry import (
     convert_to_grid_radius,
     project_to_grid,
 )
-from ritpas.locations.queries import (
-    GRID_POINT,
-    SELECT_SUMMARY_ROWS,
-    FilteredQuery,
-)
+from ritpas.locations.queries import GRID_POINT, SELECT_SUMMARY_ROWS, FilteredQuery
 from ritpas.locations.schemas import NearbyLocation
 from ritpas.locations.summaries import summarize_locations
 

@@ -26,6 +26,8 @@ CONNECTOR_TYPE_BY_STANDARD = {
     "IEC_62196_T1": ConnectorType.TYPE1,
 }
 MAX_LINE_TO_NEUTRAL_VOLTAGE = 300
+# A lower `max_electric_power` is omitted, or was sent in kW.
+MIN_CONNECTOR_WATTS = 1000
 WHOLE_KW_TOLERANCE = 0.2
 
 
@@ -44,9 +46,9 @@ def get_phase_factor(connector: OcpiConnector) -> float:
 
 def compute_connector_kw(connector: OcpiConnector) -> float | None:
     """Round as chargers are labelled: 3.68 to 3.7, but 11.04 to 11 and 22.17 to 22."""
-    watts = connector.max_electric_power or (
-        connector.max_voltage * connector.max_amperage * get_phase_factor(connector)
-    )
+    watts = connector.max_electric_power
+    if watts < MIN_CONNECTOR_WATTS:
+        watts = connector.max_voltage * connector.max_amperage * get_phase_factor(connector)
     kw = watts / 1000
     return round(kw, 0 if kw % 1 < WHOLE_KW_TOLERANCE else 1) or None
 

@@ -2,11 +2,13 @@
 
 from collections import Counter
 from collections.abc import Callable, Sequence
+from functools import partial
 from typing import Any, TypeVar
 
 import structlog
 from pydantic import ValidationError
 
+from ritpas.clients.ocpi import OcpiRequestError
 from ritpas.core.clock import get_current_time
 from ritpas.locations.ocpi_schemas import OcpiLocation, OcpiTariff, PartyObject
 from ritpas.locations.ocpi_writer import OcpiWriter
@@ -37,22 +39,35 @@ def parse_object(
     return None
 
 
+def pull_module(
+    operator: Operator,
+    module: str,
+    model: type[ObjectT],
+    write_objects: Callable[[Sequence[ObjectT]], None],
+    *,
+    is_full: bool,
+) -> Counter[str]:
+    counts: Counter[str] = Counter()
+    with structlog.contextvars.bound_contextvars(operator=operator.name, module=module):
+        for page in pull_pages(operator, module, is_full=is_full):
+            # Read per page, because the credentials can change during a long pull.
+            party_keys = list_party_keys(operator)
+            objects = [item for raw in page if (item := parse_object(model, raw, party_keys))]
+            write_objects(objects)
+            counts.update({module: len(objects), "skipped": len(page) - len(objects)})
+    return counts
+
+
 def pull_operator(operator: Operator, *, is_full: bool) -> Counter[str]:
     """Return the counts of `tariffs`, `locations` and `skipped` objects."""
-    counts: Counter[str] = Counter()
-
-    def pull_module(
-        module: str, model: type[ObjectT], write_objects: Callable[[Sequence[ObjectT]], None]
-    ) -> None:
-        with structlog.contextvars.bound_contextvars(operator=operator.name, module=module):
-            for page in pull_pages(operator, module, is_full=is_full):
-                # Read per page, because the credentials can change during a long pull.
-                party_keys = list_party_keys(operator)
-                objects = [item for raw in page if (item := parse_object(model, raw, party_keys))]
-                write_objects(objects)
-                counts.update({module: len(objects), "skipped": len(page) - len(objects)})
-
     writer = OcpiWriter(operator.id, received_at=get_current_time())
-    pull_module("tariffs", OcpiTariff, writer.write_tariffs)
-    pull_module("locations", OcpiLocation, writer.write_locations)
-    return counts
+    pull_locations = partial(
+        pull_module, operator, "locations", OcpiLocation, writer.write_locations, is_full=is_full
+    )
+    try:
+        counts = pull_module(operator, "tariffs", OcpiTariff, writer.write_tariffs, is_full=is_full)
+    except OcpiRequestError:
+        # Availability stays current while the peer's Tariffs module fails.
+        pull_locations()
+        raise
+    return counts + pull_locations()

@@ -141,7 +141,8 @@ def put_object(operator: Operator, path: ObjectPath, document: Document) -> None
 def patch_object(operator: Operator, path: ObjectPath, changes: Document) -> None:
     lock_location(path)
     document = (get_addressed_row(path).document or {}) | changes
-    keeps_children = CHILD_FIELDS.isdisjoint(changes)
+    # OCPI removes an EVSE by its status, so an empty list is a serializer's default.
+    keeps_children = not any(changes.get(name) for name in CHILD_FIELDS)
     write_object(OcpiWriter(operator.id, get_current_time(), keeps_children), path, document)
 
 

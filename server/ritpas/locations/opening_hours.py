@@ -34,16 +34,20 @@ def normalize_local_time(value: str) -> str:
     return f"{hours:0>2}:{minutes}"
 
 
+def normalize_end_time(value: str) -> str:
+    """Return an exclusive end: `06:59` becomes `07:00`, and `00:00` becomes `24:00`."""
+    if value.endswith(":59"):
+        return f"{int(value[:2]) + 1:02}:00"
+    return "24:00" if value == "00:00" else value
+
+
 TimeZoneName = Annotated[str, AfterValidator(validate_time_zone)]
 LocalTime = Annotated[
     str,
     StringConstraints(pattern=r"^(([01]?[0-9]|2[0-3]):[0-5][0-9]|24:00)(:[0-5][0-9])?$"),
     AfterValidator(normalize_local_time),
 ]
-# Sources write the end of the day as 23:59, 00:00 or 24:00.
-LocalEndTime = Annotated[
-    LocalTime, AfterValidator(lambda value: "24:00" if value in {"23:59", "00:00"} else value)
-]
+LocalEndTime = Annotated[LocalTime, AfterValidator(normalize_end_time)]
 Weekday = Annotated[int, Field(ge=1, le=7)]
 
 

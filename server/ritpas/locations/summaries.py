@@ -6,9 +6,7 @@ from ritpas.locations.enums import FuelType, LocationType
 from ritpas.locations.filters import LocationFilter
 from ritpas.locations.models import ConnectorSummary, Location
 from ritpas.locations.pricing import TariffLookup
-from ritpas.locations.queries import (
-    LocationRow,
-)
+from ritpas.locations.queries import LocationRow
 from ritpas.locations.schemas import LocationSummary, Price
 
 DEFAULT_FUEL_TYPE = FuelType.EURO95
@@ -48,14 +46,13 @@ def summarize_location(
             for connector in row.connector_summaries
             if connector["filter_mask"] & location_filter.any_status_charge_bit
         ]
-        matching_connectors = [
-            item for item in compatible_connectors if item["filter_mask"] & location_filter.mask
-        ]
         availability = {item["evse_uid"]: item["is_available"] for item in compatible_connectors}
         evse_count, available_count = len(availability), sum(availability.values())
-        max_kw = max((item["kw"] for item in matching_connectors if item["kw"]), default=None)
-        # Power and price are shown together, so both must describe the same connector.
-        fastest_connectors = [item for item in matching_connectors if item["kw"] == max_kw]
+        # Power, price and availability are shown together, so they describe the same connector.
+        available_connectors = [item for item in compatible_connectors if item["is_available"]]
+        candidates = available_connectors or compatible_connectors
+        max_kw = max((item["kw"] for item in candidates if item["kw"]), default=None)
+        fastest_connectors = [item for item in candidates if item["kw"] == max_kw]
         price = find_lowest_energy_price(fastest_connectors, row.time_zone, tariffs)
     else:
         price = find_imported_price(row, location_filter.fuel_type)

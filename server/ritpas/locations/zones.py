@@ -11,10 +11,7 @@ from ritpas.locations.enums import LocationType
 from ritpas.locations.filters import LocationFilter, list_allowed_types
 from ritpas.locations.geometry import Position, get_meters_per_degree
 from ritpas.locations.models import Location
-from ritpas.locations.queries import (
-    SELECT_SUMMARY_ROWS,
-    FilteredQuery,
-)
+from ritpas.locations.queries import SELECT_SUMMARY_ROWS, FilteredQuery
 from ritpas.locations.schemas import LocationSummary, NearbyLocation
 from ritpas.locations.summaries import SummaryRow, summarize_locations
 from ritpas.policies.models import Policy

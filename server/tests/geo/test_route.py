@@ -112,6 +112,15 @@ def test_available_fast_charger_is_preferred_to_a_closer_one(client, overrides):
     assert list_stop_values(client) == ["preferred"]
 
 
+def test_free_slow_connector_does_not_count_as_a_free_fast_one(client):
+    location = ChargeLocationFactory(name="closer", **get_route_position(20))
+    ConnectorFactory(evse__location=location, evse__status="offline")
+    ConnectorFactory(evse__location=location, type="type2", kw=11)
+    create_charger("preferred", offset_meters=1000)
+
+    assert list_stop_values(client) == ["preferred"]
+
+
 def test_cheaper_charger_is_preferred_to_a_closer_one(client):
     tariff = TariffFactory(elements=[build_tariff_element("ENERGY", 0.45)])
     create_charger("closer")

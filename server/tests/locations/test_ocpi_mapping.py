@@ -24,6 +24,7 @@ def push_evse(operator_client, client):
         ({"max_electric_power": 13_800}, 13.8),
         ({"power_type": "AC_1_PHASE", "max_amperage": 16}, 3.7),
         ({"power_type": "DC", "max_voltage": 1000, "max_amperage": 400}, 400),
+        ({"max_electric_power": 22}, 22),
         ({"max_amperage": 0}, None),
     ],
 )

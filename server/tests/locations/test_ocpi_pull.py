@@ -99,6 +99,14 @@ def test_failed_pull_does_not_advance_the_cursor(run_command, peer):
     assert "date_from" not in peer.requests[-1].url.params
 
 
+def test_locations_are_pulled_when_the_tariffs_fail(run_command, peer, client):
+    peer.set_response("GET", "/tariffs", status_code=3000)
+
+    result = run_command("locations", "pull")
+
+    assert (result.exit_code, client.get(DETAIL_URL).status_code) == (1, 200)
+
+
 @pytest.mark.parametrize("pushed_at", [LATER, pytest.param(LAST_UPDATED, id="same second")])
 def test_stale_pull_keeps_a_pushed_status(run_command, peer, operator_client, client, pushed_at):
     run_command("locations", "pull")

@@ -121,6 +121,13 @@ def test_location_patch_keeps_other_fields_and_children(operator_client):
     assert operator_client.get(LOCATION_URL).json["data"] == build_location(**changes)
 
 
+@pytest.mark.parametrize(("url", "field"), [(LOCATION_URL, "evses"), (EVSE_URL, "connectors")])
+def test_patch_with_an_empty_child_list_keeps_the_children(operator_client, client, url, field):
+    operator_client.patch(url, json={field: [], "last_updated": LATER})
+
+    assert client.get(DETAIL_URL).status_code == 200
+
+
 def test_connector_patch_reaches_the_marker_fields(operator_client, client):
     operator_client.patch(CONNECTOR_URL, json={"max_amperage": 16, "last_updated": LATER})
 

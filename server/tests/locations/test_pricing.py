@@ -70,6 +70,17 @@ def test_element_that_does_not_match_is_skipped(restrictions):
     assert pricing.cents_per_kwh == 50
 
 
+def test_period_that_ends_at_minute_59_includes_that_minute(time_machine):
+    time_machine.move_to(datetime(2026, 3, 2, 5, 59, 30, tzinfo=UTC), tick=False)
+
+    pricing = get_pricing(
+        build_element("ENERGY", 0.30, start_time="00:00", end_time="06:59"),
+        build_element("ENERGY", 0.50, start_time="07:00", end_time="23:59"),
+    )
+
+    assert pricing.cents_per_kwh == 30
+
+
 def test_free_tariff_has_price_zero():
     assert get_pricing(build_element("FLAT", 0)).cents_per_kwh == 0
 

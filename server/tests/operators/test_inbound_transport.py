@@ -65,3 +65,9 @@ def test_oversized_body_returns_413(operator):
     response = create_operator_client(operator).put(LOCATION_URL, data=" " * 3_000_000)
 
     assert (response.status_code, response.json["status_code"]) == (413, 2000)
+
+
+def test_credentials_url_may_end_with_a_slash(operator):
+    client = create_operator_client(operator)
+
+    assert client.get("/ocpi/2.2.1/credentials/").status_code == 200

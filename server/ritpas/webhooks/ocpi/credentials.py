@@ -25,7 +25,7 @@ def check_method_allowed() -> None:
         raise OcpiError(OcpiStatus.CLIENT_ERROR, message, HTTPStatus.METHOD_NOT_ALLOWED)
 
 
-@blueprint.get("")
+@blueprint.get("", strict_slashes=False)
 def get_credentials() -> Response:
     operator = get_current_operator()
     # Only hashes are stored, so the token comes from the request.
@@ -34,14 +34,14 @@ def get_credentials() -> Response:
     return build_ocpi_response(service.build_own_credentials(token))
 
 
-@blueprint.route("", methods=["POST", "PUT"])
+@blueprint.route("", methods=["POST", "PUT"], strict_slashes=False)
 def exchange_credentials() -> Response:
     check_method_allowed()
     credentials = Credentials.model_validate(read_json_object())
     return build_ocpi_response(service.accept_credentials(get_current_operator(), credentials))
 
 
-@blueprint.delete("")
+@blueprint.delete("", strict_slashes=False)
 def delete_credentials() -> Response:
     check_method_allowed()
     service.revoke_credentials(get_current_operator())
