@@ -21,6 +21,12 @@ async function findMissingPermission(resolveStatus) {
   return null;
 }
 
+// On Android only a request reports 'blocked'; a later check of that permission reports 'denied'.
+const isStillBlocked = (previous, checked) =>
+  previous?.status === 'blocked' &&
+  previous.name === checked?.name &&
+  checked.status === 'denied';
+
 /** The user's background location setting, and the first permission that it still lacks. */
 export default function useBackgroundLocation() {
   const { permissions, crashReporter } = usePlatform();
@@ -33,7 +39,10 @@ export default function useBackgroundLocation() {
   useEffect(() => {
     if (isAppActive) {
       findMissingPermission(permissions.getStatus).then(
-        setMissingPermission,
+        checked =>
+          setMissingPermission(previous =>
+            isStillBlocked(previous, checked) ? previous : checked,
+          ),
         error => crashReporter.captureException(error),
       );
     }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../fakePlatform/createFakePlatform';
 import { advanceTime, renderApp, setAppState } from '../renderApp';
-import { pressButton } from './accountActions';
+import { pressButton } from '../userActions';
 
 const getToggle = () =>
   screen.getByRole('switch', { name: 'Background location' });
@@ -51,6 +51,21 @@ test('leads to the settings when the permission is blocked', async () => {
     /no parking reminders until/,
   );
   expect(platform.permissions.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('keeps leading to the settings when Android reports a blocked permission as denied', async () => {
+  const { platform, user } = await openDisclosure({
+    backgroundLocation: 'blocked',
+  });
+  await pressButton(user, 'Continue');
+
+  await setAppState('background');
+  platform.controls.permissionStatuses.backgroundLocation = 'denied';
+  await setAppState('active');
+
+  expect(
+    screen.getByRole('button', { name: 'Open settings' }),
+  ).toBeOnTheScreen();
 });
 
 test('removes the warning once the permission is granted in the settings', async () => {
