@@ -3,12 +3,12 @@ import { createFakeApi } from '../fakeApi/createFakeApi';
 import { createFuelStation } from '../fakeApi/mapFactories';
 import { listMarkerTitles, waitForDebounce } from '../map/mapActions';
 import { renderApp } from '../renderApp';
+import { pressButton } from '../userActions';
 import {
   fillField,
   findMapTab,
   getLatestMagicLink,
   openLink,
-  pressButton,
 } from './accountActions';
 
 test('acceptance check 1: a new account sees only the services and region of its policy', async () => {

@@ -1,10 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { advanceTime, triggerEvent } from '../renderApp';
-
-export async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
-  await advanceTime(0);
-}
+import { triggerEvent } from '../renderApp';
+import { pressButton } from '../userActions';
 
 export async function fillField(user, label, text) {
   await user.paste(await screen.findByLabelText(label), text);

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { renderApp } from '../renderApp';
-import { fillField, findMapTab, openLink, pressButton } from './accountActions';
+import { pressButton } from '../userActions';
+import { fillField, findMapTab, openLink } from './accountActions';
 
 function renderUnlinkedApp() {
   const api = createFakeApi();

@@ -2,13 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { createFakePlatform } from '../fakePlatform/createFakePlatform';
 import { advanceTime, renderApp, triggerEvent } from '../renderApp';
+import { pressButton } from '../userActions';
 import {
   createMagicLink,
   fillField,
   findMapTab,
   getLatestMagicLink,
   openLink,
-  pressButton,
 } from './accountActions';
 
 async function requestSignInLink() {

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { createUser } from '../fakeApi/accountRoutes';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { advanceTime, renderApp } from '../renderApp';
-import { fillField, openMyPolicy, pressButton } from './accountActions';
+import { pressButton } from '../userActions';
+import { fillField, openMyPolicy } from './accountActions';
 
 async function openDriverPicker() {
   const api = createFakeApi();

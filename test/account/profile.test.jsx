@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { renderApp, triggerEvent } from '../renderApp';
-import { fillField, pressButton } from './accountActions';
+import { pressButton } from '../userActions';
+import { fillField } from './accountActions';
 
 async function renderProfile(options) {
   const app = await renderApp(options);
@@ -56,6 +57,19 @@ test('changes the name', async () => {
   await pressButton(user, 'Save');
 
   expect(await screen.findByText('Sanne de Vries')).toBeOnTheScreen();
+});
+
+test('discards a name that was not saved', async () => {
+  const { user } = await renderProfile();
+  await pressButton(user, 'Change name');
+  await fillField(user, 'First and last name', 'Sanne de');
+
+  await pressButton(user, 'Close');
+  await pressButton(user, 'Change name');
+
+  expect(screen.getByLabelText('First and last name')).toHaveDisplayValue(
+    'Sanne Visser',
+  );
 });
 
 test('changes the password', async () => {

@@ -1,12 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakePlatform } from '../fakePlatform/createFakePlatform';
 import { renderApp, triggerEvent } from '../renderApp';
-import {
-  fillField,
-  findMapTab,
-  pressButton,
-  signInWithPassword,
-} from './accountActions';
+import { pressButton } from '../userActions';
+import { fillField, findMapTab, signInWithPassword } from './accountActions';
 
 test('signs in with an address that has capitals and a trailing space', async () => {
   const { user } = await renderApp({ isSignedIn: false });

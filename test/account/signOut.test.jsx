@@ -4,12 +4,12 @@ import { createFakeApi } from '../fakeApi/createFakeApi';
 import { createFakePlatform } from '../fakePlatform/createFakePlatform';
 import { advanceTime, renderApp, triggerEvent } from '../renderApp';
 import { addSession } from '../sessions/sessionActions';
+import { pressButton } from '../userActions';
 import {
   createMagicLink,
   findMapTab,
   openLink,
   openMyPolicy,
-  pressButton,
   signInWithPassword,
 } from './accountActions';
 

@@ -8,11 +8,11 @@ import {
 import {
   openLink,
   openMyPolicy,
-  pressButton,
   signInWithPassword,
 } from '../account/accountActions';
 import { renderApp } from '../renderApp';
 import { addSession } from '../sessions/sessionActions';
+import { pressButton } from '../userActions';
 
 const getStatusBarStyle = () =>
   screen.UNSAFE_getByType(StatusBar).props.barStyle;

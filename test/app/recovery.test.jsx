@@ -2,12 +2,12 @@ import { screen } from '@testing-library/react-native';
 import {
   createMagicLink,
   findMapTab,
-  pressButton,
   signInWithPassword,
 } from '../account/accountActions';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { createFakePlatform } from '../fakePlatform/createFakePlatform';
 import { renderApp } from '../renderApp';
+import { pressButton } from '../userActions';
 
 describe('a render error', () => {
   const renderError = new Error('Render failed');

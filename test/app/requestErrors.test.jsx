@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
-import { openMyPolicy, pressButton } from '../account/accountActions';
+import { openMyPolicy } from '../account/accountActions';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { advanceTime, renderApp } from '../renderApp';
+import { pressButton } from '../userActions';
 
 test('a slow call shows a skeleton, times out after 15 seconds and can be retried', async () => {
   const api = createFakeApi();
