@@ -10,14 +10,17 @@ from structlog.typing import Processor
 
 logger = structlog.get_logger()
 
-# Below WARNING, the HTTP clients log URLs with coordinates; the others log once per task or font.
+# Below WARNING, the HTTP clients log URLs with coordinates and engineio logs access tokens. The
+# others log once per task, font or event.
 VERBOSE_LIBRARY_LOGGERS = (
     "celery.app.trace",
     "celery.beat",
     "celery.worker.strategy",
+    "engineio",
     "fontTools",
     "httpcore",
     "httpx",
+    "socketio",
 )
 
 

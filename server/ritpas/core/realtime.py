@@ -3,6 +3,7 @@
 Delivery is best-effort: the app refetches after it reconnects, and polls an open session.
 """
 
+import logging
 from enum import StrEnum
 from typing import Any, cast
 from uuid import UUID
@@ -52,6 +53,9 @@ def configure_realtime(app: Flask, settings: Settings) -> SocketIO:
         async_mode="gevent" if is_gevent_worker() else "threading",
         transports=["websocket"],
         max_http_buffer_size=MAX_SOCKET_MESSAGE_BYTES,
+        # The default loggers add a plain-text handler beside the JSON one.
+        logger=logging.getLogger("socketio.server"),
+        engineio_logger=logging.getLogger("engineio.server"),
         # Sockets authenticate with a bearer token, never a cookie, so Origin grants nothing.
         cors_allowed_origins="*",
     )

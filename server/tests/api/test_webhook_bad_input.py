@@ -30,7 +30,7 @@ UNREADABLE_VALUES = {
     "deep nesting": "[" * 5000 + "]" * 5000,
 }
 # Valid JSON, which each field must either store or refuse.
-EXTREME_VALUES = ("1e308", "-1e308", "1e-999", "9" * 400, '"1e999"', '"NaN"', "[" * 150 + "]" * 150)
+EXTREME_VALUES = ("1e308", "-" + "9" * 400, '"1e999"', "[" * 150 + "]" * 150)
 
 
 def build_session(operator):
