@@ -7,17 +7,19 @@ import {
   EINDHOVEN,
   UTRECHT,
 } from '../fakeApi/mapFactories';
-import { createFakePlatform } from '../fakePlatform/createFakePlatform';
 import { advanceTime, renderApp, setAppState } from '../renderApp';
+import {
+  countMapGestureRequests,
+  listMarkerRenders,
+  updateConnector,
+} from '../speed/workCounts';
 import { pressButton, pressControl } from '../userActions';
 import {
-  emitRegion,
   getMarker,
   listMarkerTitles,
   moveMap,
   openLocation,
   renderMapInUtrecht,
-  waitForDebounce,
 } from './mapActions';
 
 const AMSTERDAM = { lat: 52.37, lon: 4.9 };
@@ -81,16 +83,7 @@ test('each of the locations at one coordinate can be opened', async () => {
 });
 
 test('the region events of one gesture send one request', async () => {
-  const { api } = await renderMapInUtrecht();
-  const requestCount = api.getRequests('listLocations').length;
-
-  emitRegion({ lat: 52.1, lon: 5.12 });
-  await advanceTime(50);
-  emitRegion({ lat: 52.11, lon: 5.13 });
-  await waitForDebounce();
-
-  expect(api.getRequests('listLocations')).toHaveLength(requestCount + 1);
-  expect(api.getRequests('listNearbyLocations')).toEqual([]);
+  expect(await countMapGestureRequests()).toBe(1);
 });
 
 test('markers stay on the map while the next area loads', async () => {
@@ -116,37 +109,16 @@ test('a late reply does not replace a newer one', async () => {
   expect(listMarkerTitles()).toEqual(['Eindhoven']);
 });
 
-describe('marker renders', () => {
-  async function renderWithMarkerSpy() {
-    const platform = createFakePlatform();
-    const markerSpy = jest.spyOn(platform.map, 'Marker');
-    const { api } = await renderMapInUtrecht({ platform });
-    markerSpy.mockClear();
-    const listRenderedLabels = () =>
-      markerSpy.mock.calls.map(([props]) => props.accessibilityLabel);
-    return { api, listRenderedLabels };
-  }
+test('a connector update renders only its marker', async () => {
+  expect(await listMarkerRenders(updateConnector)).toEqual([
+    expect.stringMatching(/^Laadplein Jaarbeurs.*1 of 3 free/),
+  ]);
+});
 
-  test('a connector update renders only its marker', async () => {
-    const { api, listRenderedLabels } = await renderWithMarkerSpy();
+test('a pan renders none of the markers that stay in view', async () => {
+  const panMap = () => moveMap({ lat: 52.091, lon: 5.111 });
 
-    api.state.locations.find(
-      ({ type }) => type === 'charge',
-    ).connectors[0].status = 'occupied';
-    await advanceTime(LOCATION_POLLING_INTERVAL_MS);
-
-    expect(listRenderedLabels()).toEqual([
-      expect.stringMatching(/^Laadplein Jaarbeurs.*1 of 3 free/),
-    ]);
-  });
-
-  test('a pan renders none of the markers that stay in view', async () => {
-    const { listRenderedLabels } = await renderWithMarkerSpy();
-
-    await moveMap({ lat: 52.091, lon: 5.111 });
-
-    expect(listRenderedLabels()).toEqual([]);
-  });
+  expect(await listMarkerRenders(panMap)).toEqual([]);
 });
 
 test('a marker stops tracking view changes once it is laid out', async () => {
