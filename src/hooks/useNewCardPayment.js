@@ -4,10 +4,21 @@ import useIsSocketConnected from './useIsSocketConnected';
 
 const RECENT_TRANSACTION_COUNT = 10;
 const POLLING_INTERVAL_MS = 5000;
+// A first reply that takes longer, such as one after a reconnect, may contain the new payment.
+const MAX_FIRST_REPLY_DELAY_MS = 3000;
+
+function listEarlierIds(transactions, mountedAtMs, repliedAtMs) {
+  const isReplyLate = repliedAtMs - mountedAtMs > MAX_FIRST_REPLY_DELAY_MS;
+  return transactions
+    .filter(
+      ({ occurredAt }) => !isReplyLate || Date.parse(occurredAt) < mountedAtMs,
+    )
+    .map(({ id }) => id);
+}
 
 /**
- * Returns the first card payment that arrives after this hook has mounted. It compares IDs,
- * because the clocks of the phone and the issuer can differ.
+ * Returns the first card payment that arrives after this hook has mounted. It compares IDs where
+ * it can, because the clocks of the phone and the issuer can differ.
  */
 export default function useNewCardPayment() {
   const isSocketConnected = useIsSocketConnected();
@@ -19,12 +30,14 @@ export default function useNewCardPayment() {
       skipPollingIfUnfocused: true,
     },
   );
-  const [cachedTimeStamp] = useState(fulfilledTimeStamp);
+  const [mountedAtMs] = useState(Date.now);
   const [earlierIds, setEarlierIds] = useState(null);
 
   if (earlierIds === null) {
-    if (fulfilledTimeStamp !== cachedTimeStamp && currentData) {
-      setEarlierIds(currentData.items.map(({ id }) => id));
+    if (fulfilledTimeStamp >= mountedAtMs) {
+      setEarlierIds(
+        listEarlierIds(currentData.items, mountedAtMs, fulfilledTimeStamp),
+      );
     }
     return undefined;
   }

@@ -1,19 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { getAmsterdamDate } from '../utils/dates';
 import useFormatters from './useFormatters';
 
 /** @param {import('../utils/transactions').Transaction} transaction */
 export default function useTransactionTexts(transaction) {
   const { t } = useTranslation('transactions');
-  const { formatDay, formatDayTime, formatDuration, formatNumber } =
-    useFormatters();
+  const { formatDuration, formatNumber } = useFormatters();
   const {
     claimCategory,
     declineReason,
     durationSeconds,
     kwh,
     litres,
-    occurredAt,
     service,
   } = transaction;
 
@@ -40,11 +37,8 @@ export default function useTransactionTexts(transaction) {
     return durationSeconds === null ? null : formatDuration(durationSeconds);
   }
 
-  const isToday = getAmsterdamDate(occurredAt) === getAmsterdamDate();
-  const day = isToday ? formatDayTime(occurredAt) : formatDay(occurredAt);
-
   return {
     title: transaction.merchantName ?? getFallbackTitle(),
-    summary: [day, getDetail()].filter(Boolean).join(' · '),
+    detail: getDetail(),
   };
 }

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createChargeToken } from '../fakeApi/cardRoutes';
 import { createFakeApi } from '../fakeApi/createFakeApi';
-import { pressControl } from '../map/mapActions';
 import { renderApp } from '../renderApp';
+import { pressButton, pressControl } from '../userActions';
 
 const findTokenProgress = () =>
   screen.findByRole('progressbar', { name: 'Charge token' });
@@ -13,7 +13,7 @@ test('acceptance check 8: the prompt appears once, and Request sets the state to
   const { user, restartApp } = await renderApp({ api });
   expect(screen.getByText('You can now charge')).toBeOnTheScreen();
 
-  await pressControl(user, 'button', 'Request');
+  await pressButton(user, 'Request');
   await restartApp();
 
   expect(api.state.chargeToken.state).toBe('requested');
@@ -29,9 +29,9 @@ test('acceptance check 9: a stolen token becomes reported_lost, and its replacem
   api.state.chargeToken = createChargeToken('active');
   const { user } = await renderApp({ api, tab: 'Card' });
 
-  await pressControl(user, 'button', /Report lost or stolen/);
+  await pressButton(user, /Report lost or stolen/);
   await pressControl(user, 'radio', 'Stolen');
-  await pressControl(user, 'button', 'Block and replace');
+  await pressButton(user, 'Block and replace');
 
   expect(await findTokenProgress()).toHaveAccessibilityValue({
     text: 'Requested',

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeApi } from '../fakeApi/createFakeApi';
-import { pressControl } from '../map/mapActions';
 import { renderApp, triggerEvent } from '../renderApp';
+import { pressControl } from '../userActions';
 
 const getBlockSwitch = () => screen.getByRole('switch', { name: 'Block card' });
 

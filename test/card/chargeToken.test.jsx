@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createChargeToken, PRINTED_NUMBER } from '../fakeApi/cardRoutes';
 import { createFakeApi } from '../fakeApi/createFakeApi';
-import { pressControl } from '../map/mapActions';
 import { renderApp, triggerEvent } from '../renderApp';
+import { pressButton, pressControl } from '../userActions';
 
 const HOME_ADDRESS = {
   address: 'Kerkstraat 4a',
@@ -19,7 +19,7 @@ function renderCardTab(chargeToken, services = ['charge']) {
 
 async function openHomeAddressForm({ address, postalCode, city }) {
   const app = await renderCardTab(createChargeToken('none'));
-  await pressControl(app.user, 'button', 'Request');
+  await pressButton(app.user, 'Request');
   await pressControl(app.user, 'radio', /Home/);
   await app.user.paste(screen.getByLabelText('Street and number'), address);
   await app.user.paste(screen.getByLabelText('Postcode'), postalCode);
@@ -29,15 +29,14 @@ async function openHomeAddressForm({ address, postalCode, city }) {
 
 async function openReportForm(overrides) {
   const app = await renderCardTab(createChargeToken('active', overrides));
-  await pressControl(app.user, 'button', /Report lost or stolen/);
+  await pressButton(app.user, /Report lost or stolen/);
   return app;
 }
 
-async function activateToken(printedNumber) {
-  const { user } = await renderCardTab(createChargeToken('shipped'));
-  await pressControl(user, 'button', 'Activate');
+async function activateToken(user, printedNumber) {
+  await pressButton(user, 'Activate');
   await user.paste(screen.getByLabelText('Token number'), printedNumber);
-  await pressControl(user, 'button', 'Activate token');
+  await pressButton(user, 'Activate token');
 }
 
 test('offers no token when the policy has no charging', async () => {
@@ -74,7 +73,7 @@ describe('request', () => {
       city: 'Utrecht ',
     });
 
-    await pressControl(user, 'button', 'Send my token');
+    await pressButton(user, 'Send my token');
 
     expect(
       await screen.findByText('To Kerkstraat 4a, Utrecht'),
@@ -91,7 +90,7 @@ describe('request', () => {
       ...fields,
     });
 
-    await pressControl(user, 'button', 'Send my token');
+    await pressButton(user, 'Send my token');
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
     expect(api.getRequests('requestChargeToken')).toEqual([]);
@@ -101,7 +100,7 @@ describe('request', () => {
     const { api, user } = await openHomeAddressForm(HOME_ADDRESS);
 
     await pressControl(user, 'radio', /Work/);
-    await pressControl(user, 'button', 'Send my token');
+    await pressButton(user, 'Send my token');
 
     expect(api.getRequests('requestChargeToken')[0].body).toEqual({
       addressKind: 'company',
@@ -111,7 +110,7 @@ describe('request', () => {
   test('asks before it discards a typed address', async () => {
     const { user } = await openHomeAddressForm(HOME_ADDRESS);
 
-    await pressControl(user, 'button', 'Back');
+    await pressButton(user, 'Back');
 
     expect(screen.getByText('Leave this form?')).toBeOnTheScreen();
   });
@@ -123,7 +122,7 @@ describe('request', () => {
       code: 'charge_token_already_requested',
     });
 
-    await pressControl(user, 'button', 'Send my token');
+    await pressButton(user, 'Send my token');
 
     expect(
       await screen.findByText(/already have a charge token/),
@@ -134,13 +133,27 @@ describe('request', () => {
 
 describe('activation', () => {
   test('activates the token with its printed number', async () => {
-    await activateToken(PRINTED_NUMBER);
+    const { user } = await renderCardTab(createChargeToken('shipped'));
+
+    await activateToken(user, PRINTED_NUMBER);
 
     expect(await screen.findByText('Ready to charge')).toBeOnTheScreen();
   });
 
+  test('closes the sheet when the reply is lost', async () => {
+    const { api, user } = await renderCardTab(createChargeToken('shipped'));
+    api.dropNextReply('activateChargeToken');
+
+    await activateToken(user, PRINTED_NUMBER);
+
+    expect(await screen.findByText('Ready to charge')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Token number')).not.toBeOnTheScreen();
+  });
+
   test('says so when the number is wrong', async () => {
-    await activateToken('NL-RIT-999999');
+    const { user } = await renderCardTab(createChargeToken('shipped'));
+
+    await activateToken(user, 'NL-RIT-999999');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(
       /not the number/,
@@ -152,7 +165,7 @@ describe('report', () => {
   test('needs a reason', async () => {
     const { api, user } = await openReportForm();
 
-    await pressControl(user, 'button', 'Block and replace');
+    await pressButton(user, 'Block and replace');
 
     expect(screen.getByText('Choose lost or stolen.')).toBeOnTheScreen();
     expect(api.getRequests('reportChargeToken')).toEqual([]);
@@ -161,12 +174,12 @@ describe('report', () => {
   test('refuses a date in the future', async () => {
     const { api, user } = await openReportForm();
     await pressControl(user, 'radio', 'Lost');
-    await pressControl(user, 'button', /Missing since/);
+    await pressButton(user, /Missing since/);
     await triggerEvent(() =>
       fireEvent(screen.getByTestId('date-picker'), 'change', '2027-01-11'),
     );
 
-    await pressControl(user, 'button', 'Block and replace');
+    await pressButton(user, 'Block and replace');
 
     expect(
       screen.getByText('The date cannot be in the future.'),
@@ -181,7 +194,7 @@ describe('report', () => {
     });
 
     await pressControl(user, 'radio', 'Lost');
-    await pressControl(user, 'button', 'Block and replace');
+    await pressButton(user, 'Block and replace');
 
     expect(
       await screen.findByText('To Kerkstraat 4a, Utrecht'),
@@ -193,7 +206,7 @@ describe('report', () => {
     api.dropNextReply('reportChargeToken');
 
     await pressControl(user, 'radio', 'Lost');
-    await pressControl(user, 'button', 'Block and replace');
+    await pressButton(user, 'Block and replace');
 
     expect(await screen.findByText('Replacement requested')).toBeOnTheScreen();
   });

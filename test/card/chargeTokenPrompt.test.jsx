@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeApi } from '../fakeApi/createFakeApi';
-import { pressControl } from '../map/mapActions';
-import { renderApp, triggerEvent } from '../renderApp';
+import {
+  advanceTime,
+  renderApp,
+  setAppState,
+  triggerEvent,
+} from '../renderApp';
+import { pressButton, pressControl } from '../userActions';
 
 const queryPrompt = () => screen.queryByText('You can now charge');
 
@@ -34,23 +39,69 @@ test('opens when the admin enables charging while the app is open', async () => 
 
 test('waits until the driver is back on a tab', async () => {
   const { api, user } = await renderWithoutToken(['fuel']);
-  await pressControl(user, 'button', 'Profile');
+  await pressButton(user, 'Profile');
   await enableCharging(api);
   expect(queryPrompt()).not.toBeOnTheScreen();
 
-  await pressControl(user, 'button', 'Back');
+  await pressButton(user, 'Back');
 
   expect(queryPrompt()).toBeOnTheScreen();
 });
 
-test('Later requests nothing, and the prompt does not return', async () => {
-  const { api, user, restartApp } = await renderWithoutToken(['charge']);
+test('waits until an open sheet has closed', async () => {
+  const { api, user } = await renderWithoutToken(['fuel']);
+  await pressControl(user, 'tab', 'Transactions');
+  await pressButton(user, 'Export');
+  await enableCharging(api);
+  expect(api.state.isChargeTokenPromptShown).toBe(false);
 
-  await pressControl(user, 'button', 'Later');
+  await pressButton(user, 'Close');
+
+  expect(queryPrompt()).toBeOnTheScreen();
+});
+
+test('does not count as shown while the app is in the background', async () => {
+  const { api } = await renderWithoutToken(['fuel']);
+  api.setLatency(1000, 'getChargeToken');
+  await enableCharging(api);
+
+  await setAppState('background');
+  await advanceTime(1000);
+  await advanceTime(0);
+
+  expect(api.state.isChargeTokenPromptShown).toBe(false);
+});
+
+test('does not return when storing that it was shown failed at first', async () => {
+  const { api, user, restartApp } = await renderWithoutToken(['fuel']);
+  const stopRefusing = api.refuse('markChargeTokenPromptShown', {
+    status: 500,
+    code: 'internal_error',
+  });
+  await enableCharging(api);
+  stopRefusing();
+
+  await pressButton(user, 'Later');
   await restartApp();
 
   expect(queryPrompt()).not.toBeOnTheScreen();
+});
+
+test('Later requests nothing', async () => {
+  const { api, user } = await renderWithoutToken(['charge']);
+
+  await pressButton(user, 'Later');
+
   expect(api.state.chargeToken.state).toBe('none');
+});
+
+test('does not return after Later', async () => {
+  const { user, restartApp } = await renderWithoutToken(['charge']);
+
+  await pressButton(user, 'Later');
+  await restartApp();
+
+  expect(queryPrompt()).not.toBeOnTheScreen();
 });
 
 test('stays open with the reason when the request fails', async () => {
@@ -60,7 +111,7 @@ test('stays open with the reason when the request fails', async () => {
     code: 'service_not_allowed',
   });
 
-  await pressControl(user, 'button', 'Request');
+  await pressButton(user, 'Request');
 
   expect(await screen.findByText(/not part of your policy/)).toBeOnTheScreen();
   expect(queryPrompt()).toBeOnTheScreen();
@@ -69,7 +120,7 @@ test('stays open with the reason when the request fails', async () => {
 test('leads to an empty address form for delivery at home', async () => {
   const { user } = await renderWithoutToken(['charge']);
 
-  await pressControl(user, 'button', 'Send it to my home');
+  await pressButton(user, 'Send it to my home');
 
   expect(screen.getByLabelText('Street and number')).toHaveProp('value', '');
 });

@@ -7,12 +7,9 @@ import {
 } from '../fakeApi/mapFactories';
 import { addTransaction } from '../fakeApi/transactionsRoutes';
 import { createFakePlatform } from '../fakePlatform/createFakePlatform';
-import {
-  openLocation,
-  pressControl,
-  renderMapInUtrecht,
-} from '../map/mapActions';
+import { openLocation, renderMapInUtrecht } from '../map/mapActions';
 import { advanceTime, triggerEvent } from '../renderApp';
+import { pressButton, pressControl } from '../userActions';
 
 const WAITING_TEXT = 'Your payment will appear here';
 
@@ -20,13 +17,15 @@ async function openPayWithCard({
   api = createFakeApi(),
   location = createFuelStation(),
   isInWallet = true,
+  isWalletAvailable = true,
 } = {}) {
   const platform = createFakePlatform();
   platform.wallet.hasCard.mockResolvedValue(isInWallet);
+  platform.wallet.isAvailable.mockResolvedValue(isWalletAvailable);
   api.state.locations = [location];
   const app = await renderMapInUtrecht({ api, platform });
   await openLocation(app.user, new RegExp(location.name));
-  await pressControl(app.user, 'button', 'Pay with card');
+  await pressButton(app.user, 'Pay with card');
   await advanceTime(100);
   return app;
 }
@@ -128,4 +127,51 @@ test('says that paying works without a connection', async () => {
   await triggerEvent(() => api.setOffline(true));
 
   expect(screen.getByText(/you can still pay/)).toBeOnTheScreen();
+});
+
+test('shows a payment that was made before the first reply arrived', async () => {
+  const api = createFakeApi();
+  addTransaction(api, { amountCents: 1500 });
+  const { user } = await openPayWithCard({ api });
+  await pressButton(user, 'Close');
+  await triggerEvent(() => api.setOffline(true));
+  await pressButton(user, 'Pay with card');
+  await advanceTime(10000);
+  addTransaction(api, { amountCents: 6120 });
+
+  await triggerEvent(() => api.setOffline(false));
+
+  expect(await screen.findByText('€ 61.20')).toBeOnTheScreen();
+});
+
+test('a payment does not replace a screen that was opened on top', async () => {
+  const api = createFakeApi();
+  api.state.budgets[0].spentCents = 40000;
+  const { user } = await openPayWithCard({ api });
+  await pressButton(user, 'View my policy');
+
+  await triggerEvent(() => addTransaction(api));
+
+  expect(screen.getByRole('heading', { name: 'My policy' })).toBeOnTheScreen();
+});
+
+test("does not say that last month's cached budget is used up", async () => {
+  const api = createFakeApi();
+  api.state.budgets[0].spentCents = 40000;
+  const { user } = await openPayWithCard({ api });
+  await pressButton(user, 'Close');
+  await triggerEvent(() => api.setOffline(true));
+  jest.setSystemTime(new Date('2027-02-01T00:30:00+01:00'));
+
+  await pressButton(user, 'Pay with card');
+
+  expect(screen.getByText(/you can still pay/)).toBeOnTheScreen();
+});
+
+test('leads to a new claim when this phone has no wallet', async () => {
+  const { user } = await openPayWithCard({ isWalletAvailable: false });
+
+  await pressButton(user, 'Claim this expense');
+
+  expect(await screen.findByText('New claim')).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { createFakePlatform } from '../fakePlatform/createFakePlatform';
-import { pressControl } from '../map/mapActions';
 import { renderApp, setAppState } from '../renderApp';
+import { pressButton } from '../userActions';
 
 const queryAddButton = () =>
   screen.queryByRole('button', { name: 'Add to wallet' });
@@ -19,7 +19,7 @@ test("hands the issuer's payload to the wallet", async () => {
     }).then(receivePayload),
   );
 
-  await pressControl(user, 'button', 'Add to wallet');
+  await pressButton(user, 'Add to wallet');
 
   expect(receivePayload.mock.calls).toMatchObject([
     [{ apple: { encryptedPassData: 'cGFzcw==' } }],
@@ -29,7 +29,7 @@ test("hands the issuer's payload to the wallet", async () => {
 test('sets walletAdded after the wallet has accepted the card', async () => {
   const { api, user } = await renderApp({ tab: 'Card' });
 
-  await pressControl(user, 'button', 'Add to wallet');
+  await pressButton(user, 'Add to wallet');
 
   await waitFor(() => expect(api.state.card.walletAdded).toBe(true));
 });
@@ -47,7 +47,7 @@ test.each([
     const { api, platform, user } = await renderApp({ tab: 'Card' });
     platform.wallet.addCard.mockImplementation(addCard);
 
-    await pressControl(user, 'button', 'Add to wallet');
+    await pressButton(user, 'Add to wallet');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
     expect(queryAddButton()).toBeEnabled();
@@ -65,7 +65,7 @@ test("shows the server's reason when provisioning fails", async () => {
     code: 'card_issuer_unavailable',
   });
 
-  await pressControl(user, 'button', 'Add to wallet');
+  await pressButton(user, 'Add to wallet');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/card issuer/);
 });

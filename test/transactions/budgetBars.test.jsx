@@ -2,6 +2,7 @@ import { screen, within } from '@testing-library/react-native';
 import { Bar } from 'react-native-progress';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { renderApp } from '../renderApp';
+import { pressButton } from '../userActions';
 
 const LIME = '#B9F250';
 const AMBER = '#FFC53D';
@@ -66,7 +67,7 @@ test('loads the budgets on a retry after a failure', async () => {
   const { user } = await renderApp({ api, tab: 'Transactions' });
   stopRefusing();
 
-  await user.press(screen.getByRole('button', { name: 'Reload' }));
+  await pressButton(user, 'Reload');
 
   expect(await screen.findByText('Spent in January')).toBeOnTheScreen();
 });

@@ -2,15 +2,23 @@ import { screen } from '@testing-library/react-native';
 import { buildClaim } from '../fakeApi/claimsRoutes';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { addTransaction } from '../fakeApi/transactionsRoutes';
-import { pressControl } from '../map/mapActions';
 import { renderApp, triggerEvent } from '../renderApp';
+import { pressButton } from '../userActions';
 
 async function openTransaction(fields, api = createFakeApi()) {
   const transaction = addTransaction(api, fields);
   const { user } = await renderApp({ api, tab: 'Transactions' });
-  await pressControl(user, 'button', /Tankpunt/);
+  await pressButton(user, /Tankpunt/);
   return { api, transaction, user };
 }
+
+const createSessionFields = (api, countryCode) => ({
+  service: 'charge',
+  source: 'app',
+  locationId: api.state.locations.find(({ type }) => type === 'charge').id,
+  address: 'Croeselaan 6',
+  countryCode,
+});
 
 test('shows the energy, duration and average price of a charging session', async () => {
   await openTransaction({
@@ -115,7 +123,7 @@ test('opens a listed transaction for the first time while offline', async () => 
   const { user } = await renderApp({ api, tab: 'Transactions' });
   await triggerEvent(() => api.setOffline(true));
 
-  await pressControl(user, 'button', /Tankpunt/);
+  await pressButton(user, /Tankpunt/);
 
   expect(screen.getByText('€ 12.99')).toBeOnTheScreen();
 });
@@ -173,9 +181,41 @@ test('leads from a decline of a blocked card to the Card tab', async () => {
     declineReason: 'card_blocked',
   });
 
-  await pressControl(user, 'button', 'Go to my card');
+  await pressButton(user, 'Go to my card');
 
   expect(
     await screen.findByRole('switch', { name: 'Block card' }),
   ).toBeOnTheScreen();
+});
+
+test('leads from a decline at an unsupported merchant to a new claim', async () => {
+  const { user } = await openTransaction({
+    status: 'declined',
+    declineReason: 'merchant_not_supported',
+  });
+
+  await pressButton(user, 'Claim this expense');
+
+  expect(await screen.findByText('New claim')).toBeOnTheScreen();
+});
+
+test('opens the location of a session', async () => {
+  const api = createFakeApi();
+  const { user } = await openTransaction(createSessionFields(api, 'NL'), api);
+
+  await pressButton(user, /Croeselaan 6/);
+
+  expect(await screen.findByText('Start charging')).toBeOnTheScreen();
+});
+
+test("does not link to a location outside the policy's region", async () => {
+  const api = createFakeApi();
+  api.state.policy.region = 'NL';
+
+  await openTransaction(createSessionFields(api, 'BE'), api);
+
+  expect(screen.getByText('Croeselaan 6')).toBeOnTheScreen();
+  expect(
+    screen.queryByRole('button', { name: /Croeselaan 6/ }),
+  ).not.toBeOnTheScreen();
 });

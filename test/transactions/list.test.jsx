@@ -4,7 +4,9 @@ import {
   addTransaction,
   createTransaction,
 } from '../fakeApi/transactionsRoutes';
-import { renderApp, triggerEvent } from '../renderApp';
+import { renderApp, setAppState, triggerEvent } from '../renderApp';
+import { countMountedTransactionRows } from '../speed/workCounts';
+import { pressButton, pressControl } from '../userActions';
 
 const DECEMBER = {
   budgetMonth: '2026-12-01',
@@ -90,7 +92,7 @@ test('shows only the selected service', async () => {
     { service: 'wash', merchantName: 'Wasstraat De Meern' },
   ]);
 
-  await user.press(screen.getByRole('radio', { name: 'Wash' }));
+  await pressControl(user, 'radio', 'Wash');
 
   expect(await screen.findByText('Wasstraat De Meern')).toBeOnTheScreen();
   expect(screen.queryByText('Tankpunt De Lucht')).not.toBeOnTheScreen();
@@ -130,12 +132,17 @@ test('keeps the loaded rows when the next page fails', async () => {
 });
 
 test('mounts at most 30 of 5,000 loaded rows', async () => {
-  const api = createApiWith(createStations(5000));
-  api.state.transactionPageSize = 5000;
+  expect(await countMountedTransactionRows(5000)).toBeLessThanOrEqual(30);
+});
 
-  await renderApp({ api, tab: 'Transactions' });
+test("no longer labels yesterday's rows Today when the app resumes", async () => {
+  await renderList([{}]);
+  await setAppState('background');
+  jest.setSystemTime(new Date('2027-01-11T08:00:00+01:00'));
 
-  expect(screen.getAllByText(/^Station /).length).toBeLessThanOrEqual(30);
+  await setAppState('active');
+
+  expect(getRow(/Tankpunt/).getByText('Yesterday')).toBeOnTheScreen();
 });
 
 test('shows a payment as soon as the server reports it', async () => {
@@ -150,7 +157,7 @@ test('shows a payment as soon as the server reports it', async () => {
 test('leads from an empty list to the map', async () => {
   const { user } = await renderList([]);
 
-  await user.press(screen.getByRole('button', { name: 'Find a location' }));
+  await pressButton(user, 'Find a location');
 
   expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
 });
@@ -161,7 +168,7 @@ test('loads the list on a retry after a failure', async () => {
   const { user } = await renderApp({ api, tab: 'Transactions' });
   stopRefusing();
 
-  await user.press(screen.getByRole('button', { name: 'Try again' }));
+  await pressButton(user, 'Try again');
 
   expect(await screen.findByText('Tankpunt De Lucht')).toBeOnTheScreen();
 });
@@ -171,7 +178,7 @@ test('marks the cached list as out of date after an offline start', async () => 
   await triggerEvent(() => api.setOffline(true));
 
   await restartApp();
-  await user.press(screen.getByRole('tab', { name: 'Transactions' }));
+  await pressControl(user, 'tab', 'Transactions');
 
   expect(await screen.findByText('Tankpunt De Lucht')).toBeOnTheScreen();
   expect(screen.getByText(/may be out of date/)).toBeOnTheScreen();

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl } from '../map/mapActions';
-import { renderApp, triggerEvent } from '../renderApp';
+import { advanceTime, renderApp, triggerEvent } from '../renderApp';
+import { getButton, pressButton, pressControl } from '../userActions';
 
 async function openStatementSheet() {
   const app = await renderApp({ tab: 'Transactions' });
-  await pressControl(app.user, 'button', 'Export');
+  await pressButton(app.user, 'Export');
   return app;
 }
 
@@ -23,7 +23,7 @@ test.each([
 test('requests the quarter and names the address that receives it', async () => {
   const { api, user } = await openStatementSheet();
 
-  await pressControl(user, 'button', 'E-mail Q4 2026');
+  await pressButton(user, 'E-mail Q4 2026');
 
   expect(
     await screen.findByText(/sanne@voorbeeld.nl receives a download link/),
@@ -36,9 +36,9 @@ test('requests the quarter and names the address that receives it', async () => 
 test('requests a month of an earlier year', async () => {
   const { api, user } = await openStatementSheet();
 
-  await pressControl(user, 'button', 'Previous year');
+  await pressButton(user, 'Previous year');
   await pressControl(user, 'radio', 'March 2025');
-  await pressControl(user, 'button', 'E-mail March 2025');
+  await pressButton(user, 'E-mail March 2025');
 
   expect(api.getRequests('requestStatement')).toMatchObject([
     { body: { period: '2025-03' } },
@@ -48,7 +48,7 @@ test('requests a month of an earlier year', async () => {
 test('disables the periods that have not started', async () => {
   const { user } = await openStatementSheet();
 
-  await pressControl(user, 'button', 'Next year');
+  await pressButton(user, 'Next year');
 
   expect(screen.getByRole('radio', { name: 'January 2027' })).toBeEnabled();
   expect(screen.getByRole('radio', { name: 'February 2027' })).toBeDisabled();
@@ -62,7 +62,7 @@ test("shows the server's reason when it refuses", async () => {
     code: 'statement_period_in_future',
   });
 
-  await pressControl(user, 'button', 'E-mail Q4 2026');
+  await pressButton(user, 'E-mail Q4 2026');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/not started yet/);
 });
@@ -73,4 +73,24 @@ test('cannot be sent while offline', async () => {
   await triggerEvent(() => api.setOffline(true));
 
   expect(screen.getByRole('button', { name: 'E-mail Q4 2026' })).toBeDisabled();
+});
+
+test('preselects the quarter that ended while the app stayed open', async () => {
+  const { user } = await renderApp({ tab: 'Transactions' });
+  jest.setSystemTime(new Date('2027-04-01T09:00:00Z'));
+
+  await pressButton(user, 'Export');
+
+  expect(getButton('E-mail Q1 2027')).toBeOnTheScreen();
+});
+
+test('confirms the period that was sent, also after a tap on another one', async () => {
+  const { api, user } = await openStatementSheet();
+  api.setLatency(3000, 'requestStatement');
+  await pressButton(user, 'E-mail Q4 2026');
+
+  await pressControl(user, 'radio', 'Q3 2026');
+  await advanceTime(3000);
+
+  expect(screen.getByText(/download link for Q4 2026/)).toBeOnTheScreen();
 });

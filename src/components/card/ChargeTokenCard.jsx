@@ -85,8 +85,7 @@ export default function ChargeTokenCard({ chargeToken }) {
         )}
       </Card>
       <ActivateTokenSheet
-        key={chargeToken.id}
-        isVisible={isActivationVisible}
+        isVisible={isActivationVisible && state === 'shipped'}
         onDismiss={() => setIsActivationVisible(false)}
       />
     </>

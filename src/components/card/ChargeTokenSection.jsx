@@ -28,7 +28,7 @@ export default function ChargeTokenSection({ query }) {
     <>
       <SectionTitle title={t('token.title')} />
       {chargeToken ? (
-        <ChargeTokenCard chargeToken={chargeToken} />
+        <ChargeTokenCard key={chargeToken.id} chargeToken={chargeToken} />
       ) : (
         placeholder
       )}

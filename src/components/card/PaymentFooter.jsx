@@ -1,24 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 import { SIZE } from '../../config/theme';
+import useCanClaim from '../../hooks/useCanClaim';
 import useIsOnline from '../../hooks/useIsOnline';
 import useWallet from '../../hooks/useWallet';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
 import OfflineNotice from '../common/OfflineNotice';
+import Spinner from '../common/Spinner';
 import BlockCardSwitch from './BlockCardSwitch';
 import WalletAction from './WalletAction';
 
 function WaitingForPayment() {
   const { t } = useTranslation('card');
-  const { colors } = useTheme();
 
   return useIsOnline() ? (
     <View style={styles.waiting}>
-      <ActivityIndicator aria-hidden color={colors.primary} />
+      <Spinner />
       <AppText variant="bodyStrong" color="primary" style={styles.waitingText}>
         {t('pay.waiting')}
       </AppText>
@@ -28,11 +28,12 @@ function WaitingForPayment() {
   );
 }
 
-/** The first obstacle to a payment with its remedy, or else the wait for that payment. */
+/** The first reason why the driver cannot pay, with the next step; otherwise the waiting state. */
 export default function PaymentFooter({ card, budget }) {
   const { t } = useTranslation('card');
   const navigation = useNavigation();
   const wallet = useWallet(card);
+  const canClaim = useCanClaim();
 
   if (budget?.availableCents <= 0) {
     return (
@@ -56,6 +57,22 @@ export default function PaymentFooter({ card, budget }) {
   }
   if (wallet.status === 'present') {
     return <WaitingForPayment />;
+  }
+  if (wallet.status === 'unavailable' && canClaim) {
+    return (
+      <>
+        <Notice
+          tone="neutral"
+          icon="wallet-outline"
+          message={t('pay.claimInstead')}
+        />
+        <Button
+          variant="tonal"
+          label={t('transactions:declineActions.createClaim.label')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Expenses' })}
+        />
+      </>
+    );
   }
   return (
     <>

@@ -4,7 +4,7 @@ import { SERVICE_BY_LOCATION_TYPE, SERVICE_ICONS } from '../../config/services';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import ListRow from '../common/ListRow';
-import BudgetLeftRow from '../transactions/BudgetLeftRow';
+import BudgetLeftRow from '../sessions/BudgetLeftRow';
 
 /** The location, the budget that is left for it, and how to pay there. */
 export default function PaymentGuide({ location, budget }) {
@@ -24,7 +24,12 @@ export default function PaymentGuide({ location, budget }) {
             .filter(Boolean)
             .join(', ')}
         />
-        {budget && <BudgetLeftRow budget={budget} />}
+        {budget && (
+          <BudgetLeftRow
+            label={t(`transactions:facts.budgetLeft.${service}`)}
+            availableCents={budget.availableCents}
+          />
+        )}
       </Card>
       {budget?.availableCents <= 0 ? (
         <AppText color="onSurfaceVariant" align="center">

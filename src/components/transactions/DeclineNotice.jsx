@@ -29,7 +29,7 @@ export default function DeclineNotice({ reason }) {
   const handlersByAction = {
     openPolicy: () => navigation.navigate('MyPolicy'),
     openCard: () => navigation.popTo('Tabs', { screen: 'Card' }),
-    createClaim: () => navigation.navigate('ClaimForm'),
+    createClaim: () => navigation.popTo('Tabs', { screen: 'Expenses' }),
   };
 
   return (

@@ -17,7 +17,7 @@ import SectionTitle from '../common/SectionTitle';
 // Dutch law requires financial records to be kept this long.
 const RETENTION_YEARS = 7;
 
-export default function PeriodPicker({ selectedPeriod, onSelect }) {
+export default function PeriodPicker({ selectedPeriod, disabled, onSelect }) {
   const { t } = useTranslation('transactions');
   const { formatMonth, formatMonthName } = useFormatters();
   const [year, setYear] = useState(selectedPeriod.year);
@@ -29,7 +29,7 @@ export default function PeriodPicker({ selectedPeriod, onSelect }) {
       label={label}
       aria-label={fullLabel}
       isSelected={period.id === selectedPeriod.id}
-      disabled={!hasPeriodStarted(period, getAmsterdamDate())}
+      disabled={disabled || !hasPeriodStarted(period, getAmsterdamDate())}
       onPress={() => onSelect(period)}
       style={styles.chip}
     />

@@ -17,9 +17,8 @@ export default function StatementSheet({ isVisible, onDismiss }) {
   const { t } = useTranslation('transactions');
   const { formatMonthName } = useFormatters();
   const { haptics } = usePlatform();
-  const [period, setPeriod] = useState(() =>
-    getPreviousQuarter(getAmsterdamDate()),
-  );
+  const [selectedPeriod, setSelectedPeriod] = useState(null);
+  const period = selectedPeriod ?? getPreviousQuarter(getAmsterdamDate());
   const [requestStatement, { data: statement, error, isLoading, reset }] =
     useRequestStatementMutation();
   const periodName = period.quarter
@@ -79,7 +78,11 @@ export default function StatementSheet({ isVisible, onDismiss }) {
       }
     >
       <AppText color="onSurfaceVariant">{t('statement.description')}</AppText>
-      <PeriodPicker selectedPeriod={period} onSelect={setPeriod} />
+      <PeriodPicker
+        selectedPeriod={period}
+        disabled={isLoading}
+        onSelect={setSelectedPeriod}
+      />
     </ModalSheet>
   );
 }

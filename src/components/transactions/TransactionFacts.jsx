@@ -3,7 +3,7 @@ import useBudget from '../../hooks/useBudget';
 import useFormatters from '../../hooks/useFormatters';
 import Card from '../common/Card';
 import ValueRow from '../common/ValueRow';
-import BudgetLeftRow from './BudgetLeftRow';
+import BudgetLeftRow from '../sessions/BudgetLeftRow';
 import TransactionStatusBadge from './TransactionStatusBadge';
 
 export default function TransactionFacts({ transaction }) {
@@ -47,7 +47,12 @@ export default function TransactionFacts({ transaction }) {
           value={formatMonth(budgetMonth)}
         />
       )}
-      {budget?.periodStart === budgetMonth && <BudgetLeftRow budget={budget} />}
+      {budget?.periodStart === budgetMonth && (
+        <BudgetLeftRow
+          label={t(`facts.budgetLeft.${service}`)}
+          availableCents={budget.availableCents}
+        />
+      )}
     </Card>
   );
 }

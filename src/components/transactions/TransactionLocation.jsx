@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import useBudget from '../../hooks/useBudget';
+import { useGetPolicyQuery } from '../../api/generated/api';
 import Card from '../common/Card';
 import ListRow from '../common/ListRow';
 import { getTransactionIcon } from './transactionIcon';
@@ -9,8 +9,11 @@ const HOME_COUNTRY_CODE = 'NL';
 export default function TransactionLocation({ transaction }) {
   const navigation = useNavigation();
   const { address, city, countryCode, locationId, service } = transaction;
-  const isServiceAllowed = Boolean(useBudget(service));
-  const canOpenLocation = locationId !== null && isServiceAllowed;
+  const { currentData: policy } = useGetPolicyQuery();
+  const canOpenLocation =
+    locationId !== null &&
+    policy?.services.includes(service) &&
+    policy.countryCodes.includes(countryCode);
 
   const area = [city, countryCode !== HOME_COUNTRY_CODE && countryCode]
     .filter(Boolean)

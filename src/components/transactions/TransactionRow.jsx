@@ -4,17 +4,23 @@ import { StyleSheet } from 'react-native';
 import useFormatters from '../../hooks/useFormatters';
 import useThemedStyles from '../../hooks/useThemedStyles';
 import useTransactionTexts from '../../hooks/useTransactionTexts';
+import { getAmsterdamDate } from '../../utils/dates';
 import { isCountedAsSpent } from '../../utils/transactions';
 import GroupedRow from '../common/GroupedRow';
 import ListRow from '../common/ListRow';
 import { getTransactionIcon } from './transactionIcon';
 import TransactionStatusBadge from './TransactionStatusBadge';
 
-function TransactionRow({ transaction, isFirst, isLast }) {
+function TransactionRow({ transaction, today, isFirst, isLast }) {
   const styles = useThemedStyles(createStyles);
   const navigation = useNavigation();
-  const { formatEuroCents } = useFormatters();
-  const { title, summary } = useTransactionTexts(transaction);
+  const { formatDay, formatDayTime, formatEuroCents } = useFormatters();
+  const { title, detail } = useTransactionTexts(transaction);
+  const { occurredAt } = transaction;
+  const day =
+    getAmsterdamDate(occurredAt) === today
+      ? formatDayTime(occurredAt)
+      : formatDay(occurredAt);
   const hasBadge =
     transaction.status !== 'settled' || transaction.amountCents < 0;
 
@@ -23,7 +29,7 @@ function TransactionRow({ transaction, isFirst, isLast }) {
       <ListRow
         {...getTransactionIcon(transaction)}
         title={title}
-        subtitle={summary}
+        subtitle={[day, detail].filter(Boolean).join(' · ')}
         value={formatEuroCents(transaction.amountCents)}
         valueStyle={!isCountedAsSpent(transaction) && styles.uncountedAmount}
         badge={hasBadge && <TransactionStatusBadge transaction={transaction} />}

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetCardQuery, useGetLocationQuery } from '../../api/generated/api';
@@ -32,10 +33,12 @@ export default function PayWithCardScreen({ navigation, route }) {
     SERVICE_BY_LOCATION_TYPE[locationQuery.currentData?.type],
   );
   const payment = useNewCardPayment();
+  const isFocused = useIsFocused();
   const hasFailed = cardQuery.isError && !cardQuery.currentData;
 
+  // `replace` replaces the focused screen, whichever screen calls it.
   useEffect(() => {
-    if (payment) {
+    if (payment && isFocused) {
       haptics.triggerFeedback(
         payment.status === 'declined' ? 'error' : 'success',
       );
@@ -44,7 +47,7 @@ export default function PayWithCardScreen({ navigation, route }) {
         isReceipt: true,
       });
     }
-  }, [haptics, navigation, payment]);
+  }, [haptics, isFocused, navigation, payment]);
 
   return (
     <ScrollScreen

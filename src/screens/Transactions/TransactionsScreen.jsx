@@ -15,21 +15,25 @@ import SpendingHeader from '../../components/transactions/SpendingHeader';
 import StatementSheet from '../../components/transactions/StatementSheet';
 import TransactionRow from '../../components/transactions/TransactionRow';
 import { SIZE } from '../../config/theme';
+import useClockValue from '../../hooks/useClockValue';
 import useSessionBarInset from '../../hooks/useSessionBarInset';
 import useTransactionList from '../../hooks/useTransactionList';
+import { getAmsterdamDate } from '../../utils/dates';
 
 // FlashList's default would keep a new first row above the visible area.
 const MAINTAIN_POSITION = { disabled: true };
+const DATE_CHECK_INTERVAL_MS = 60000;
 
 const getRowKey = row => row.key;
 const getRowType = row => row.type;
 
-const renderRow = ({ item }) =>
+const renderRow = ({ item, extraData: today }) =>
   item.type === 'month' ? (
     <MonthHeading month={item.month} spentCents={item.spentCents} />
   ) : (
     <TransactionRow
       transaction={item.transaction}
+      today={today}
       isFirst={item.isFirst}
       isLast={item.isLast}
     />
@@ -46,6 +50,7 @@ export default function TransactionsScreen() {
     loadNextPage,
     refreshList,
   } = useTransactionList(service);
+  const today = useClockValue(getAmsterdamDate, DATE_CHECK_INTERVAL_MS);
   const bottomInset = useSessionBarInset();
   const listRef = useRef(null);
   useScrollToTop(listRef);
@@ -56,6 +61,7 @@ export default function TransactionsScreen() {
         ref={listRef}
         testID="transaction-list"
         data={rows}
+        extraData={today}
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
