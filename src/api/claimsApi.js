@@ -3,6 +3,11 @@ import { api } from './generated/api';
 // The server's drafts are represented by the drafts on the phone that created them.
 const LISTED_STATUSES = ['submitted', 'approved', 'rejected'];
 
+// Android applies a timeout to the whole transfer. This one allows 2 MB at 150 kbit/s.
+const TRANSFER_TIMEOUT_MS = 120000;
+
+const getReceiptUrl = claimId => `/claims/${claimId}/receipt`;
+
 export const getReceiptDirectory = size => `receipts/${size}`;
 
 /** Receipts are shown from files, because sign-out cannot clear the platform's image cache. */
@@ -10,9 +15,10 @@ async function loadReceiptFile({ claimId, receiptId, size }, files, baseQuery) {
   const path = `${getReceiptDirectory(size)}/${receiptId}.jpg`;
   if (!(await files.hasFile(path))) {
     const { data, error } = await baseQuery({
-      url: `/claims/${claimId}/receipt`,
+      url: getReceiptUrl(claimId),
       params: { size },
       responseType: 'arraybuffer',
+      timeout: TRANSFER_TIMEOUT_MS,
     });
     if (error) {
       return { error };
@@ -41,7 +47,15 @@ export const claimsApi = api
     endpoints: {
       createClaim: { invalidatesTags: [] },
       correctClaim: { invalidatesTags: [] },
-      uploadReceipt: { invalidatesTags: ['Claims', 'Transactions', 'Budgets'] },
+      uploadReceipt: {
+        query: ({ claimId, receiptUploadRequest }) => ({
+          url: getReceiptUrl(claimId),
+          method: 'POST',
+          body: receiptUploadRequest,
+          timeout: TRANSFER_TIMEOUT_MS,
+        }),
+        invalidatesTags: ['Claims', 'Transactions', 'Budgets'],
+      },
     },
   })
   .injectEndpoints({

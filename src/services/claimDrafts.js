@@ -1,6 +1,4 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { claimsApi } from '../api/claimsApi';
-import i18n from '../i18n';
 import { flushSlice } from '../store/slicePersistence';
 import {
   draftCreated,
@@ -8,13 +6,12 @@ import {
   draftQueued,
   draftRemoved,
   selectDraft,
-  selectDrafts,
 } from '../store/slices/claimDraftsSlice';
 import { selectIsOnline } from '../store/slices/connectionSlice';
 import { watchState } from '../store/watchState';
 import { getAmsterdamDate } from '../utils/dates';
-import { createFormatters } from '../utils/formatters';
-import { storePhoto } from './receiptPhotos';
+
+const MAX_SUBMIT_WAIT_MS = 15000;
 
 /** Returns the new draft's ID. */
 export const createDraft =
@@ -40,43 +37,6 @@ export const createDraft =
     );
     return id;
   };
-
-/** Resolves to null if the receipt cannot be downloaded or stored; the form then asks for a photo. */
-const copyReceipt =
-  claim =>
-  async (dispatch, getState, { platform }) => {
-    const { data: uri } = await dispatch(
-      claimsApi.endpoints.getReceiptFileUri.initiate(
-        { claimId: claim.id, receiptId: claim.receiptId, size: 'full' },
-        { subscribe: false },
-      ),
-    );
-    try {
-      return uri ? await storePhoto(platform, { uri }) : null;
-    } catch (error) {
-      platform.crashReporter.captureException(error);
-      return null;
-    }
-  };
-
-/** Resolves to the ID of the draft that corrects a rejected claim, and creates it if needed. */
-export const prepareCorrection = claim => async (dispatch, getState) => {
-  const existingDraft = selectDrafts(getState()).find(
-    draft => draft.claimId === claim.id && draft.rejectReason !== null,
-  );
-  if (existingDraft) {
-    return existingDraft.id;
-  }
-  const { amountCents, date, category, note, rejectReason } = claim;
-  const amount = createFormatters(i18n.language).formatNumber(
-    amountCents / 100,
-    2,
-    2,
-  );
-  const receiptPath = await dispatch(copyReceipt(claim));
-  const values = { receiptPath, amount, date, category, note };
-  return dispatch(createDraft({ values, claimId: claim.id, rejectReason }));
-};
 
 /** Deletes the photo only after the stored drafts have stopped referring to it. */
 const deleteUnusedPhoto =
@@ -114,18 +74,19 @@ function selectIsAwaitingAttempt(state, id) {
   return selectIsOnline(state) && draft?.status === 'queued' && !draft.error;
 }
 
-const waitForFirstAttempt = id => (dispatch, getState) =>
-  selectIsAwaitingAttempt(getState(), id) &&
+/** A slow upload continues after MAX_SUBMIT_WAIT_MS, without the form. */
+const waitForFirstAttempt = id => dispatch =>
   new Promise(resolve => {
+    const timer = setTimeout(stopWaiting, MAX_SUBMIT_WAIT_MS);
     const stopWatching = dispatch(
-      watchState(
-        state => selectIsAwaitingAttempt(state, id),
-        () => {
-          stopWatching();
-          resolve();
-        },
-      ),
+      watchState(state => selectIsAwaitingAttempt(state, id), stopWaiting),
     );
+
+    function stopWaiting() {
+      clearTimeout(timer);
+      stopWatching();
+      resolve();
+    }
   });
 
 /**
@@ -134,7 +95,9 @@ const waitForFirstAttempt = id => (dispatch, getState) =>
  */
 export const submitDraft = id => async (dispatch, getState) => {
   dispatch(draftQueued({ id }));
-  await dispatch(waitForFirstAttempt(id));
+  if (selectIsAwaitingAttempt(getState(), id)) {
+    await dispatch(waitForFirstAttempt(id));
+  }
   const draft = selectDraft(getState(), id);
   if (draft?.status !== 'queued') {
     return false;

@@ -1,10 +1,9 @@
 import { screen, within } from '@testing-library/react-native';
 import { triggerEvent } from '../renderApp';
+import { getButton, pressButton } from '../userActions';
 import {
   fillNewClaim,
-  getButton,
   listClaimStatuses,
-  pressButton,
   renderExpenses,
   renderFilledForm,
   selectDate,

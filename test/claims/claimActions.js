@@ -1,16 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { advanceTime, renderApp } from '../renderApp';
+import { pressButton } from '../userActions';
 
 const INPUT_PAUSE_MS = 500;
-
-export const getButton = name => screen.getByRole('button', { name });
-
-export async function pressButton(user, name) {
-  await user.press(getButton(name));
-  await advanceTime(0);
-  await advanceTime(0);
-}
 
 export function renderExpenses({
   claims = [],

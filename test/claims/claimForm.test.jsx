@@ -2,12 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { buildClaim } from '../fakeApi/claimsRoutes';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { triggerEvent } from '../renderApp';
+import { getButton, pressButton } from '../userActions';
 import {
   enterAmount,
   fillNewClaim,
-  getButton,
   listDraftPhotos,
-  pressButton,
   renderExpenses,
   renderFilledForm,
   reopenExpenses,

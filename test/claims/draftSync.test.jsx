@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { advanceTime, setAppState, triggerEvent } from '../renderApp';
+import { getButton, pressButton } from '../userActions';
 import {
   enterAmount,
   fillNewClaim,
-  getButton,
   listClaimStatuses,
-  pressButton,
   renderFilledForm,
   reopenExpenses,
 } from './claimActions';

@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { signInWithPassword } from '../account/accountActions';
+import { createUser, revokeTokens } from '../fakeApi/accountRoutes';
 import { advanceTime, triggerEvent } from '../renderApp';
+import { getButton, pressButton } from '../userActions';
 import {
   enterAmount,
-  getButton,
   listClaimStatuses,
   listDraftPhotos,
-  pressButton,
   renderFilledForm,
   reopenExpenses,
 } from './claimActions';
@@ -122,4 +123,18 @@ test('a draft that is deleted between the two requests is not submitted', async 
 
   expect(listClaimStatuses(api)).toEqual(['draft']);
   expect(screen.getByText('No claims yet')).toBeVisible();
+});
+
+test('a receipt is not uploaded as a user who signed in between the two requests', async () => {
+  const { api, user } = await renderFilledForm();
+  api.setLatency(10000, 'createClaim');
+  await pressButton(user, 'Submit claim');
+  revokeTokens(api.state);
+  await triggerEvent(api.disconnectSockets);
+  api.state.user = createUser({ email: 'daan@voorbeeld.nl' });
+
+  await signInWithPassword(user, 'daan@voorbeeld.nl');
+  await advanceTime(10000);
+
+  expect(api.getRequests('uploadReceipt')).toEqual([]);
 });

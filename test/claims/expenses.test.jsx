@@ -2,13 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildClaim } from '../fakeApi/claimsRoutes';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { triggerEvent } from '../renderApp';
-import {
-  enterAmount,
-  getButton,
-  pressButton,
-  renderExpenses,
-  reopenExpenses,
-} from './claimActions';
+import { getButton, pressButton } from '../userActions';
+import { enterAmount, renderExpenses, reopenExpenses } from './claimActions';
 
 const REJECTION = {
   status: 'rejected',

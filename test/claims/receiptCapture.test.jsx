@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '../userActions';
 import {
   listDraftPhotos,
-  pressButton,
   renderExpenses,
   renderFilledForm,
 } from './claimActions';

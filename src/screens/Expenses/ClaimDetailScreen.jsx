@@ -11,7 +11,7 @@ import ScrollScreen from '../../components/layout/ScrollScreen';
 import TopBar from '../../components/layout/TopBar';
 import useCanClaim from '../../hooks/useCanClaim';
 import useClaim from '../../hooks/useClaim';
-import { prepareCorrection } from '../../services/claimDrafts';
+import { prepareCorrection } from '../../services/claimCorrections';
 
 const CARD_OVERLAP = 44;
 
@@ -28,7 +28,9 @@ export default function ClaimDetailScreen({ navigation, route }) {
     setIsPreparing(true);
     const draftId = await dispatch(prepareCorrection(claim));
     setIsPreparing(false);
-    navigation.navigate('ClaimForm', { draftId });
+    if (navigation.isFocused()) {
+      navigation.navigate('ClaimForm', { draftId });
+    }
   }
 
   return (
