@@ -19,16 +19,27 @@ export default function useReceiptCapture(onCaptured) {
   const [activeSource, setActiveSource] = useState(null);
   const isCapturingRef = useRef(false);
 
-  /** Resolves to null after a failure, which the user is told about. */
-  const runStep = (step, input, errorKey) =>
-    step(platform, input).catch(error => {
+  /** Resolves to null after a cancellation, or after a failure that the user is told about. */
+  async function createReceiptFile(source) {
+    let errorKey = source;
+    try {
+      const photo = await capturePhoto(platform, source);
+      if (photo === null) {
+        return null;
+      }
+      errorKey = 'unreadable';
+      const image = await compressPhoto(platform, photo);
+      errorKey = 'storage';
+      return await storePhoto(platform, image);
+    } catch (error) {
       // A damaged photo is bad input, not a fault of the app.
-      if (step !== compressPhoto) {
+      if (errorKey !== 'unreadable') {
         platform.crashReporter.captureException(error);
       }
       showToast(t(`captureErrors.${errorKey}`), 'error');
       return null;
-    });
+    }
+  }
 
   async function captureReceipt(source) {
     if (isCapturingRef.current) {
@@ -36,9 +47,7 @@ export default function useReceiptCapture(onCaptured) {
     }
     isCapturingRef.current = true;
     setActiveSource(source);
-    const photo = await runStep(capturePhoto, source, source);
-    const image = photo && (await runStep(compressPhoto, photo, 'unreadable'));
-    const receiptPath = image && (await runStep(storePhoto, image, 'storage'));
+    const receiptPath = await createReceiptFile(source);
     isCapturingRef.current = false;
     setActiveSource(null);
     if (receiptPath) {

@@ -1,4 +1,4 @@
-/** A draft stands in for its claim while it is being sent, and while it corrects a rejection. */
+/** A draft replaces its claim's row while it is being sent, and while it corrects a rejection. */
 const isRepresentedBy = (claim, draft) =>
   draft.claimId === claim.id &&
   (draft.status === 'queued' ||
@@ -19,9 +19,8 @@ const buildSection = (title, type, entries) => [
 export function buildExpenseListItems(drafts, claims) {
   const claimsByMonth = new Map();
   // A claim whose date is corrected between two page requests is on both pages.
-  for (const claim of new Map(
-    claims.map(entry => [entry.id, entry]),
-  ).values()) {
+  const claimById = new Map(claims.map(claim => [claim.id, claim]));
+  for (const claim of claimById.values()) {
     if (!drafts.some(draft => isRepresentedBy(claim, draft))) {
       const month = claim.date.slice(0, 'YYYY-MM'.length);
       claimsByMonth.set(month, [...(claimsByMonth.get(month) ?? []), claim]);

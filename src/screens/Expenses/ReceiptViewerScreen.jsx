@@ -61,7 +61,8 @@ export default function ReceiptViewerScreen({ route }) {
               aria-label={t('receipt.title')}
               source={{ uri }}
               resizeMode="contain"
-              resizeMethod="scale"
+              // Android otherwise downsamples a large photo, which blurs small print when zoomed.
+              resizeMethod="none"
               style={StyleSheet.absoluteFill}
             />
           </Animated.View>
