@@ -50,9 +50,13 @@ def select_matching_payments(
 def build_duplicate_condition() -> ColumnElement[bool]:
     """Return whether the ExpenseClaim of the enclosing query is a possible duplicate."""
     columns = (ExpenseClaim.user_id, ExpenseClaim.amount_cents, ExpenseClaim.date)
+    other_claims = select_matching_claims(*columns).where(MatchingClaim.id != ExpenseClaim.id)
+    claim_ids = other_claims.with_only_columns(MatchingClaim.id)
+    payment_ids = select_matching_payments(*columns).with_only_columns(Transaction.id)
+    # PostgreSQL may plan EXISTS as a hash of the whole table; LIMIT 1 keeps it a lookup per claim.
     return or_(
-        select_matching_claims(*columns).where(MatchingClaim.id != ExpenseClaim.id).exists(),
-        select_matching_payments(*columns).exists(),
+        claim_ids.limit(1).scalar_subquery().is_not(None),
+        payment_ids.limit(1).scalar_subquery().is_not(None),
     )
 
 
