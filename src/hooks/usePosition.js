@@ -13,7 +13,7 @@ function ignorePositionError() {}
 
 /**
  * Watches the phone's position while the calling screen is active. `position` is null without
- * permission and before the first fix; `permissionStatus` is null until it has been read.
+ * permission and until the first fix after each resume; `permissionStatus` is null until read.
  */
 export default function usePosition() {
   const dispatch = useDispatch();

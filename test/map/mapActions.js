@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { UTRECHT } from '../fakeApi/mapFactories';
 import { advanceTime, renderApp, triggerEvent } from '../renderApp';
+import { pressButton } from '../userActions';
 
 const DEBOUNCE_MS = 300;
 
@@ -39,11 +40,6 @@ export async function moveMap(center, spanDegrees) {
   await waitForDebounce();
 }
 
-export async function pressControl(user, role, name) {
-  await user.press(screen.getByRole(role, { name }));
-  await advanceTime(0);
-}
-
 export async function openLocation(user, name) {
   await user.press(getMarker(name));
   await advanceTime(0);
@@ -65,5 +61,5 @@ export async function searchDestination(user, text) {
 
 export async function planRoute(user, name = 'Eindhoven') {
   await searchDestination(user, name);
-  await pressControl(user, 'button', new RegExp(name));
+  await pressButton(user, new RegExp(name));
 }

@@ -122,6 +122,17 @@ test('a permission granted in the settings applies on return', async () => {
   expect(platform.controls.getWatchers()).toHaveLength(1);
 });
 
+test('a position from before the app was in the background is not used', async () => {
+  const { user, platform } = await renderMapInUtrecht();
+  await setAppState('background');
+  platform.geolocation.watchPosition.mockReturnValue(() => {});
+  await setAppState('active');
+
+  await pressButton(user, 'Show my location');
+
+  expect(screen.getByText(/No location yet/)).toBeOnTheScreen();
+});
+
 test('the position is not watched from another tab', async () => {
   const { platform } = await renderApp({ tab: 'Card' });
 

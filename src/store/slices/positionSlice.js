@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { appActivityChanged } from './connectionSlice';
 
 const positionSlice = createSlice({
   name: 'position',
@@ -17,6 +18,13 @@ const positionSlice = createSlice({
       }
     },
   },
+  extraReducers: builder =>
+    // The phone moves unobserved in the background.
+    builder.addCase(appActivityChanged, (state, { payload: isAppActive }) => {
+      if (!isAppActive) {
+        state.position = null;
+      }
+    }),
 });
 
 export const { positionChanged, locationPermissionChanged } =
