@@ -9,7 +9,7 @@ from uuid import UUID
 
 import ijson
 from pydantic import ValidationError
-from sqlalchemy import all_, bindparam, update
+from sqlalchemy import all_, bindparam, func, select, tuple_, update
 
 from ritpas.core.clock import get_current_time
 from ritpas.core.database import atomic, db
@@ -24,6 +24,8 @@ BATCH_SIZE = 1000
 CHUNK_BYTES = 64 * 1024
 # Sources list a location twice with another spelling of these. The first feature is kept.
 DESCRIPTIVE_FIELDS = {"name", "address", "postal_code", "city"}
+# At least 1.3 km in the Netherlands.
+MAX_ADDRESS_SPAN_DEGREES = 0.02
 
 
 class InvalidFileError(Exception):
@@ -51,6 +53,28 @@ def iterate_features(file: BinaryIO) -> Iterator[Any]:
     # Given the wrapper itself, ijson would call `readinto`, which bypasses the decoding.
     chunks = iter(partial(utf8_file.read, CHUNK_BYTES), b"")
     yield from ijson.items(ijson.from_iter(chunks), "features.item")
+
+
+def clear_office_addresses(source: str) -> None:
+    """Distant locations with one house number and postal code have their operator's address."""
+    columns = (Location.import_source, Location.address, Location.postal_code)
+    span_degrees = func.greatest(
+        func.max(Location.lat) - func.min(Location.lat),
+        func.max(Location.lon) - func.min(Location.lon),
+    )
+    office_addresses = (
+        select(*columns)
+        .where(Location.import_source == source, Location.filter_mask != 0)
+        .where(Location.address.regexp_match(r" \d"))
+        .group_by(*columns)
+        .having(span_degrees > MAX_ADDRESS_SPAN_DEGREES)
+    )
+    db.session.execute(
+        update(Location)
+        .where(tuple_(*columns).in_(office_addresses))
+        .values(address=None, postal_code=None, city=None),
+        execution_options={"synchronize_session": False},
+    )
 
 
 class LocationImporter:
@@ -90,6 +114,7 @@ class LocationImporter:
         self._write_pending_rows()
         if prunes:
             self._hide_absent_locations()
+        clear_office_addresses(self._source)
         return self._result
 
     def _read_feature(self, document: Any) -> None:

@@ -115,6 +115,17 @@ def test_repeated_id_is_rejected_unless_only_texts_differ(
     assert expected_counts in import_features([build_feature(), build_feature(**overrides)]).output
 
 
+@pytest.mark.parametrize(("lon", "expected_address"), [(5.111, "Neude 1"), (6, None)])
+def test_address_is_dropped_when_distant_locations_share_it(import_features, lon, expected_address):
+    address = {"address": "Neude 1", "postalCode": "3512 AD"}
+
+    import_features(
+        [build_feature(**address), build_feature(id="F2", geometry=build_point(lon), **address)]
+    )
+
+    assert set(db.session.scalars(select(Location.address))) == {expected_address}
+
+
 def test_self_intersecting_boundary_is_repaired(import_features, client):
     ring = [[5.0, 52.0], [5.2, 52.2], [5.2, 52.0], [5.0, 52.2], [5.0, 52.0]]
 
