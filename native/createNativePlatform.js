@@ -10,7 +10,7 @@ import { images } from './images';
 import { keyValueStorage } from './keyValueStorage';
 import { getDeviceLanguage } from './language';
 import { links } from './links';
-import { createNetwork } from './network';
+import { network } from './network';
 import { notifications } from './notifications';
 import { permissions } from './permissions';
 import { secureStorage } from './secureStorage';
@@ -28,7 +28,7 @@ export function createNativePlatform({ apiUrl, sentryDsn }) {
     secureStorage,
     keyValueStorage,
     files,
-    network: createNetwork(config.apiUrl),
+    network,
     geolocation,
     permissions,
     images,

@@ -1,18 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
 
-/** Reports whether the API is reachable. NetInfo's default probe would contact Google. */
-export function createNetwork(apiUrl) {
-  NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async response => response.ok,
-    useNativeReachability: false,
-  });
+// NetInfo's reachability probe would contact Google, also in the background. The app probes the API.
+NetInfo.configure({ reachabilityShouldRun: () => false });
 
-  return {
-    // Both fields are null until they are known; only false means offline.
-    subscribe: listener =>
-      NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-        listener(isConnected !== false && isInternetReachable !== false),
-      ),
-  };
-}
+export const network = {
+  // isConnected is null until it is known; only false means offline.
+  subscribe: listener =>
+    NetInfo.addEventListener(({ isConnected }) =>
+      listener(isConnected !== false),
+    ),
+};
