@@ -83,8 +83,8 @@ export const notifications = {
       {
         type: TriggerType.TIMESTAMP,
         timestamp,
-        // Fires in Doze mode without the SCHEDULE_EXACT_ALARM permission.
-        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+        // Without the exactAlarms permission, the library sets an alarm that can be an hour late.
+        alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
       },
     );
   },

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import {
+  canScheduleExactAlarms,
   checkMultiple,
   checkNotifications,
   openSettings,
@@ -44,11 +45,19 @@ function mergeStatuses(statusByPermission) {
   return statuses.includes('granted') ? 'granted' : statuses[0];
 }
 
+async function getExactAlarmsStatus() {
+  const isGranted = Platform.OS === 'ios' || (await canScheduleExactAlarms());
+  return isGranted ? 'granted' : 'denied';
+}
+
 export const permissions = {
   /** Android reports 'blocked' only from requestPermission. */
   async getStatus(name) {
     if (name === 'notifications') {
       return (await checkNotifications()).status;
+    }
+    if (name === 'exactAlarms') {
+      return getExactAlarmsStatus();
     }
     return mergeStatuses(await checkMultiple(getSystemPermissions(name)));
   },
@@ -57,6 +66,11 @@ export const permissions = {
   async requestPermission(name) {
     if (name === 'notifications') {
       return (await requestNotifications(['alert', 'sound'])).status;
+    }
+    if (name === 'exactAlarms') {
+      // Android has no dialog for it, so the answer is known only when the app resumes.
+      await openSettings('alarms');
+      return getExactAlarmsStatus();
     }
     return mergeStatuses(await requestMultiple(getSystemPermissions(name)));
   },

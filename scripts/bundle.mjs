@@ -81,6 +81,7 @@ for (const platform of PLATFORMS) {
     `${platform}: ${modulePaths.length} modules,`,
     `JavaScript ${formatMegabytes(fs.statSync(bundlePath).size)},`,
     `bytecode ${formatMegabytes(bytecodeBytes)}`,
+    `(target <= ${formatMegabytes(MAX_BYTECODE_BYTES)})`,
   );
   reportProblems(platform, findProblems(modulePaths, bytecodeBytes));
 }

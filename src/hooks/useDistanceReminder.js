@@ -1,21 +1,20 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   buildParkingNotification,
   getParkingNotificationId,
+  showDistanceReminder,
 } from '../services/parkingNotifications';
-import {
-  distanceReminderShown,
-  selectRemindedSessionId,
-} from '../store/slices/sessionAlertsSlice';
+import { selectRemindedSessionId } from '../store/slices/sessionAlertsSlice';
 import { getLocationDistanceMeters } from '../utils/mapGeometry';
 import useCurrentUser from './useCurrentUser';
-import useIsAppActive from './useIsAppActive';
 import useIsPastDeadline from './useIsPastDeadline';
+import useMissingPermission from './useMissingPermission';
 import usePlatform from './usePlatform';
 
 const REMINDER_DISTANCE_METERS = 500;
 const MAX_PRECISE_ACCURACY_METERS = 100;
+const REQUIRED_PERMISSIONS = ['backgroundLocation', 'notifications'];
 
 /** A coarse position, such as a cell tower fix indoors, counts only if its whole error circle is too far. */
 function isBeyondReminderDistance(position, zone) {
@@ -26,31 +25,6 @@ function isBeyondReminderDistance(position, zone) {
     getLocationDistanceMeters(position, zone) - marginMeters >
     REMINDER_DISTANCE_METERS
   );
-}
-
-/** Turns true only in the foreground, the one state in which Android may start the service. */
-function useMayWatchPosition(isNeeded) {
-  const { permissions, crashReporter } = usePlatform();
-  const isAppActive = useIsAppActive();
-  const [isGranted, setIsGranted] = useState(false);
-
-  useEffect(() => {
-    if (!isNeeded) {
-      setIsGranted(false);
-    } else if (isAppActive) {
-      Promise.all(
-        ['backgroundLocation', 'notifications'].map(name =>
-          permissions.getStatus(name),
-        ),
-      )
-        .then(statuses =>
-          setIsGranted(statuses.every(status => status === 'granted')),
-        )
-        .catch(crashReporter.captureException);
-    }
-  }, [isNeeded, isAppActive, permissions, crashReporter]);
-
-  return isNeeded && isGranted;
 }
 
 /**
@@ -67,19 +41,19 @@ export default function useDistanceReminder(session) {
   const isPastEndTime = useIsPastDeadline(
     session?.endsAt ? Date.parse(session.endsAt) : null,
   );
-  const shouldWatch = useMayWatchPosition(
-    Boolean(session) &&
-      session.id !== remindedSessionId &&
-      bgLocation &&
-      !isPastEndTime,
-  );
+  const isReminded = session?.id === remindedSessionId;
+  const isNeeded =
+    Boolean(session) && bgLocation && !isReminded && !isPastEndTime;
+  // The permissions are read in the foreground, the one state in which Android may start the service.
+  const { missingName } = useMissingPermission(REQUIRED_PERMISSIONS, isNeeded);
+  const watchedSessionId = isNeeded && missingName === null ? session.id : null;
+  const isReminderStale = session !== undefined && !isReminded;
 
   const handlePosition = useEffectEvent(position => {
-    if (isBeyondReminderDistance(position, session.location)) {
-      dispatch(distanceReminderShown(session.id));
-      notifications
-        .showNotification(buildParkingNotification('distance', session))
-        .catch(crashReporter.captureException);
+    if (session && isBeyondReminderDistance(position, session.location)) {
+      dispatch(showDistanceReminder(session.id)).catch(
+        crashReporter.captureException,
+      );
     }
   });
   const startService = useEffectEvent(() =>
@@ -89,7 +63,7 @@ export default function useDistanceReminder(session) {
   );
 
   useEffect(() => {
-    if (!shouldWatch) {
+    if (!watchedSessionId) {
       return undefined;
     }
     const serviceStart = startService().catch(crashReporter.captureException);
@@ -103,13 +77,13 @@ export default function useDistanceReminder(session) {
         .then(notifications.stopForegroundService)
         .catch(crashReporter.captureException);
     };
-  }, [shouldWatch, geolocation, notifications, crashReporter]);
+  }, [watchedSessionId, geolocation, notifications, crashReporter]);
 
   useEffect(() => {
-    if (session === null) {
+    if (isReminderStale) {
       notifications
         .cancelNotification(getParkingNotificationId('distance'))
         .catch(crashReporter.captureException);
     }
-  }, [session, notifications, crashReporter]);
+  }, [isReminderStale, notifications, crashReporter]);
 }

@@ -8,14 +8,19 @@ import useSessionEvent from './useSessionEvent';
 
 const POLLING_INTERVAL_MS = 5000;
 
-/** Keeps `openSessions` current: from the socket, or by polling while that is disconnected. */
+/**
+ * Keeps `openSessions` current from the socket. Polls while that is disconnected, and during a start
+ * or a stop, when one lost push would show a failure that did not happen.
+ */
 export default function useSessionUpdates(openSessions) {
   const dispatch = useDispatch();
   const isAppActive = useIsAppActive();
   const isOnline = useIsOnline();
   const isSocketConnected = useIsSocketConnected();
   const shouldPoll =
-    openSessions?.length > 0 && isAppActive && isOnline && !isSocketConnected;
+    isAppActive &&
+    isOnline &&
+    openSessions?.some(({ state }) => !isSocketConnected || state !== 'active');
 
   useSessionEvent(session => dispatch(cacheSession(session)));
   api.endpoints.listSessions.useQuerySubscription(OPEN_SESSIONS_ARG, {

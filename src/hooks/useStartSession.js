@@ -26,7 +26,11 @@ export default function useStartSession() {
   const unansweredAttemptRef = useRef(null);
 
   async function startSession(request) {
-    if (!shallowEqual(unansweredAttemptRef.current?.request, request)) {
+    const isRetry = shallowEqual(
+      unansweredAttemptRef.current?.request,
+      request,
+    );
+    if (!isRetry) {
       unansweredAttemptRef.current = { request, idempotencyKey: nanoid() };
     }
     const { idempotencyKey } = unansweredAttemptRef.current;
@@ -43,7 +47,10 @@ export default function useStartSession() {
       return;
     }
     dispatch(cacheSession(result.data));
-    if (navigation.isFocused()) {
+    if (isRetry && result.data.endedAt) {
+      // The key's session has ended since its reply was lost, so this is a new start.
+      await startSession(request);
+    } else if (navigation.isFocused()) {
       navigation.dispatch(showSessionOverTabs(result.data.id));
     }
   }

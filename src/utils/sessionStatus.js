@@ -43,6 +43,17 @@ export const isFailedStatus = status =>
 export const isRunningStatus = status =>
   ['active', 'stopping', 'stopFailed'].includes(status);
 
+/** Returns the parking session in `state`, null without one, or undefined while `sessions` is. */
+export const findParkingSession = (sessions, state) =>
+  sessions &&
+  (sessions.find(
+    session => session.type === 'park' && session.state === state,
+  ) ??
+    null);
+
+export const isPastEndTime = ({ endsAt }) =>
+  endsAt !== null && Date.parse(endsAt) <= Date.now();
+
 /** Returns the recent failed starts that no later session of their type has superseded. */
 export function findLatestFailedStarts(newestFirstSessions) {
   return newestFirstSessions.filter(

@@ -12,6 +12,7 @@ const createGrantedPermissions = () => ({
   location: 'granted',
   backgroundLocation: 'granted',
   notifications: 'granted',
+  exactAlarms: 'granted',
 });
 
 const createFakePermissions = ({ permissionStatuses, permissionAnswers }) => ({

@@ -36,7 +36,7 @@ test('names the Android channel in the language of the caller', async () => {
   });
 });
 
-test('schedules with an alarm type that needs no exact-alarm permission', async () => {
+test('schedules with an exact alarm that also fires in Doze mode', async () => {
   await notifications.scheduleNotification({
     ...CONTENT,
     timestamp: 1800000000000,
@@ -45,7 +45,7 @@ test('schedules with an alarm type that needs no exact-alarm permission', async 
   expect(notifee.createTriggerNotification.mock.lastCall[1]).toEqual({
     type: TriggerType.TIMESTAMP,
     timestamp: 1800000000000,
-    alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+    alarmManager: { type: AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE },
   });
 });
 

@@ -1,6 +1,8 @@
 import { Platform } from 'react-native';
 import {
+  canScheduleExactAlarms,
   checkMultiple,
+  openSettings,
   requestMultiple,
   requestNotifications,
 } from 'react-native-permissions';
@@ -52,4 +54,26 @@ test('returns the status of a notification request', async () => {
   });
 
   expect(await permissions.requestPermission('notifications')).toBe('blocked');
+});
+
+test.each([
+  ['android', true, 'granted'],
+  ['android', false, 'denied'],
+  ['ios', false, 'granted'],
+])(
+  'reports exact alarms on %s with canSchedule=%s as %s',
+  async (platform, canSchedule, expectedStatus) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    canScheduleExactAlarms.mockResolvedValue(canSchedule);
+
+    expect(await permissions.getStatus('exactAlarms')).toBe(expectedStatus);
+  },
+);
+
+test('requests exact alarms through their settings screen', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+
+  await permissions.requestPermission('exactAlarms');
+
+  expect(openSettings).toHaveBeenCalledWith('alarms');
 });

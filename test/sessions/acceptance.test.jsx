@@ -1,12 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { endSession } from '../fakeApi/sessionsRoutes';
-import { pressControl } from '../map/mapActions';
 import { triggerEvent } from '../renderApp';
+import { pressButton, pressControl } from '../userActions';
 import {
   addSession,
   createApiWithPlates,
-  pressButton,
   pushUpdate,
   renderStartPanel,
 } from './sessionActions';

@@ -8,12 +8,8 @@ import {
   setAppState,
   triggerEvent,
 } from '../renderApp';
-import {
-  getButton,
-  pressButton,
-  pushUpdate,
-  renderSession,
-} from './sessionActions';
+import { getButton, pressButton } from '../userActions';
+import { pushUpdate, renderSession } from './sessionActions';
 
 describe('charging', () => {
   test('estimates kWh times the tariff and subtracts it from the budget', async () => {
@@ -149,6 +145,17 @@ describe('stopping', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/still running/);
   });
 
+  test('says why Try again is disabled after a failed stop while offline', async () => {
+    const { api } = await renderSession('charge', {
+      state: 'failed',
+      failedCommand: 'stop',
+    });
+
+    await triggerEvent(() => api.setOffline(true));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/You are offline/);
+  });
+
   test('disables Stop while offline and says that the session continues', async () => {
     const { api } = await renderSession('charge');
 
@@ -165,7 +172,7 @@ describe('polling', () => {
   test('polls every 5 s while the socket is disconnected', async () => {
     const api = createFakeApi();
     api.setSocketAvailable(false);
-    await renderSession('charge', { kwh: 1 }, api);
+    await renderSession('charge', { kwh: 1 }, { api });
     await pushUpdate(api, { kwh: 2.5 });
 
     await advanceTime(5100);
@@ -179,7 +186,7 @@ describe('polling', () => {
     const { session } = await renderSession(
       'charge',
       { state: 'stopping' },
-      api,
+      { api },
     );
     endSession(api, session, 2554);
 
@@ -188,6 +195,15 @@ describe('polling', () => {
     expect(
       await screen.findByRole('button', { name: 'Done' }),
     ).toBeOnTheScreen();
+  });
+
+  test('recovers a lost confirmation while the socket is connected', async () => {
+    const { session } = await renderSession('park', { state: 'starting' });
+    Object.assign(session, { state: 'active', revision: 2 });
+
+    await advanceTime(5100);
+
+    expect(getButton('Stop parking')).toBeEnabled();
   });
 
   test('sends no request for meter values while the socket is connected', async () => {

@@ -3,16 +3,14 @@ import { createFakeApi } from '../fakeApi/createFakeApi';
 import { createConnector } from '../fakeApi/mapFactories';
 import {
   openLocation,
-  pressControl,
   renderMapInUtrecht,
   waitForDebounce,
 } from '../map/mapActions';
 import { triggerEvent } from '../renderApp';
+import { getButton, pressButton, pressControl } from '../userActions';
 import {
   findLocation,
-  getButton,
   listStartBodies,
-  pressButton,
   renderStartPanel,
 } from './sessionActions';
 

@@ -8,14 +8,12 @@ import {
   setAppState,
   triggerEvent,
 } from '../renderApp';
-import { addSession, pressButton, renderSession } from './sessionActions';
+import { pressButton } from '../userActions';
+import { addSession, listNotifications, renderSession } from './sessionActions';
 
 const METERS_PER_LATITUDE_DEGREE = 111195;
 const NORTHERN_BOUNDARY = { lat: 52.1, lon: 5.125 };
 
-const listNotifications = platform => [
-  ...platform.controls.notifications.values(),
-];
 const isWatchingInBackground = platform =>
   platform.controls.getWatchers().some(({ inBackground }) => inBackground);
 
@@ -162,6 +160,49 @@ test('starts watching on return from the settings where the permission was grant
   await setAppState('active');
 
   expect(isWatchingInBackground(platform)).toBe(true);
+});
+
+test('starts watching when the permission is granted in a system dialog', async () => {
+  const { platform } = await parkAndLeaveApp({
+    permissionStatuses: { backgroundLocation: 'denied' },
+  });
+  await setAppState('active');
+
+  await setAppState('inactive');
+  platform.controls.permissionStatuses.backgroundLocation = 'granted';
+  await setAppState('active');
+
+  expect(isWatchingInBackground(platform)).toBe(true);
+});
+
+test('does not remind after the end time while timers are paused', async () => {
+  const { platform } = await parkAndLeaveApp({
+    changeSession: session =>
+      Object.assign(session, { endsAt: '2027-01-10T08:42:00Z' }),
+  });
+  jest.setSystemTime(new Date('2027-01-10T09:00:00Z'));
+
+  await moveNorth(platform, 600);
+
+  expect(listNotifications(platform)).toEqual([]);
+});
+
+test('does not remind of a session that was stopped on another phone', async () => {
+  const { api, platform, session } = await parkAndLeaveApp();
+  endSession(api, session, 435);
+
+  await moveNorth(platform, 600);
+
+  expect(listNotifications(platform)).toEqual([]);
+});
+
+test('reminds without a connection', async () => {
+  const { api, platform } = await parkAndLeaveApp();
+  await triggerEvent(() => api.setOffline(true));
+
+  await moveNorth(platform, 600);
+
+  expect(listNotifications(platform)).toHaveLength(1);
 });
 
 test('can be turned on from the running session', async () => {

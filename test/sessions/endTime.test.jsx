@@ -1,18 +1,21 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl } from '../map/mapActions';
-import { advanceTime, triggerEvent } from '../renderApp';
+import { createFakePlatform } from '../fakePlatform/createFakePlatform';
+import { advanceTime, setAppState, triggerEvent } from '../renderApp';
+import { pressButton, pressControl } from '../userActions';
 import {
+  listNotifications,
   listStartBodies,
-  pressButton,
   renderSession,
   renderStartPanel,
 } from './sessionActions';
 
 const ENDS_AT = '2027-01-10T10:00:00Z';
 
-const listNotifications = platform => [
-  ...platform.controls.notifications.values(),
-];
+function renderWithoutPermission(name, status) {
+  const platform = createFakePlatform();
+  platform.controls.permissionStatuses[name] = status;
+  return renderSession('park', { endsAt: ENDS_AT }, { platform });
+}
 
 async function changeEndTime(user, presetName) {
   await pressButton(user, 'Extend');
@@ -101,6 +104,68 @@ test('cancels the notification when parking is stopped', async () => {
   await pressButton(user, 'Stop parking');
 
   expect(listNotifications(platform)).toEqual([]);
+});
+
+test('cancels a notification that was still being scheduled', async () => {
+  const platform = createFakePlatform();
+  platform.notifications.scheduleNotification.mockImplementation(
+    async notification => {
+      await new Promise(resolve => setTimeout(resolve, 1000));
+      platform.controls.notifications.set(notification.id, notification);
+    },
+  );
+  const { user } = await renderSession(
+    'park',
+    { endsAt: ENDS_AT },
+    { platform },
+  );
+
+  await pressButton(user, 'Stop parking');
+  await advanceTime(3000);
+
+  expect(listNotifications(platform)).toEqual([]);
+});
+
+test.each([
+  ['notifications', /Notifications are off/],
+  ['exactAlarms', /may come too late/],
+])('warns when the %s permission is missing', async (name, expectedNotice) => {
+  await renderWithoutPermission(name, 'denied');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(expectedNotice);
+});
+
+test('removes the warning once the permission is granted', async () => {
+  const { user } = await renderWithoutPermission('notifications', 'denied');
+
+  await pressButton(user, 'Allow');
+
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
+
+test('opens the settings for blocked notifications', async () => {
+  const { platform, user } = await renderWithoutPermission(
+    'notifications',
+    'blocked',
+  );
+
+  await pressButton(user, 'Allow');
+
+  expect(platform.permissions.openSettings).toHaveBeenCalled();
+});
+
+test('schedules the notification again after a permission was granted in the settings', async () => {
+  const { platform } = await renderWithoutPermission(
+    'notifications',
+    'blocked',
+  );
+  await setAppState('background');
+  platform.controls.notifications.clear();
+
+  platform.controls.permissionStatuses.notifications = 'granted';
+  await setAppState('active');
+
+  expect(listNotifications(platform)).toHaveLength(1);
 });
 
 test('shows why an extension was refused', async () => {

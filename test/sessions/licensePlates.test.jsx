@@ -3,12 +3,10 @@ import {
   formatLicensePlate,
   licensePlateSchema,
 } from '../../src/utils/licensePlates';
-import { pressControl } from '../map/mapActions';
+import { getButton, pressButton, pressControl } from '../userActions';
 import {
   createApiWithPlates,
-  getButton,
   listStartBodies,
-  pressButton,
   renderStartPanel,
 } from './sessionActions';
 

@@ -1,20 +1,15 @@
-import { screen } from '@testing-library/react-native';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { createId } from '../fakeApi/createId';
 import { createSession, updateSession } from '../fakeApi/sessionsRoutes';
-import {
-  openLocation,
-  pressControl,
-  renderMapInUtrecht,
-} from '../map/mapActions';
+import { openLocation, renderMapInUtrecht } from '../map/mapActions';
 import { renderApp, triggerEvent } from '../renderApp';
 
 const LOCATION_TYPES = { charge: 'charge', park: 'park_zone' };
 const MARKER_NAMES = { charge: /Laadplein Jaarbeurs/, park: /Zone 33012/ };
 
-export const getButton = name => screen.getByRole('button', { name });
-
-export const pressButton = (user, name) => pressControl(user, 'button', name);
+export const listNotifications = platform => [
+  ...platform.controls.notifications.values(),
+];
 
 export const findLocation = (api, sessionType) =>
   api.state.locations.find(({ type }) => type === LOCATION_TYPES[sessionType]);
@@ -54,9 +49,13 @@ export async function renderStartPanel(
 }
 
 /** Launches the app and opens a session by its link. */
-export async function renderSession(type, overrides, api = createFakeApi()) {
+export async function renderSession(
+  type,
+  overrides,
+  { api = createFakeApi(), platform } = {},
+) {
   const session = addSession(api, type, overrides);
-  const app = await renderApp({ api });
+  const app = await renderApp({ api, platform });
   await triggerEvent(() =>
     app.platform.controls.openLink(`ritpas://sessions/${session.id}`),
   );

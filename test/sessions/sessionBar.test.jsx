@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { endSession, failCommand } from '../fakeApi/sessionsRoutes';
 import { renderApp, triggerEvent } from '../renderApp';
-import { addSession, getButton, pressButton } from './sessionActions';
+import { getButton, pressButton } from '../userActions';
+import { addSession } from './sessionActions';
 
 async function renderParkingBar(overrides) {
   const api = createFakeApi();

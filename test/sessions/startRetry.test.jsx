@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { failCommand } from '../fakeApi/sessionsRoutes';
-import { advanceTime, triggerEvent } from '../renderApp';
+import { endSession, failCommand } from '../fakeApi/sessionsRoutes';
+import { advanceTime, setAppState, triggerEvent } from '../renderApp';
+import { getButton, pressButton } from '../userActions';
 import {
-  getButton,
+  listNotifications,
   listStartBodies,
-  pressButton,
   pushUpdate,
   renderSession,
   renderStartPanel,
@@ -24,6 +24,41 @@ test('repeats the idempotency key after a lost reply', async () => {
   expect(listStartBodies(api)).toHaveLength(2);
   expect(countIdempotencyKeys(api)).toBe(1);
   expect(screen.getByText('Starting to charge…')).toBeOnTheScreen();
+});
+
+test('starts a new session when the session of a lost reply has ended since', async () => {
+  const { api, user } = await renderStartPanel('park');
+  api.dropNextReply('startSession');
+  await pressButton(user, 'Start parking');
+  await triggerEvent(() => endSession(api, api.state.sessions[0], 145));
+
+  await pressButton(user, 'Start parking');
+
+  expect(screen.getByText('Starting parking…')).toBeOnTheScreen();
+});
+
+test('notifies a driver who leaves the app before parking is confirmed', async () => {
+  const { platform, session } = await renderSession('park', {
+    state: 'starting',
+  });
+
+  await setAppState('background');
+
+  expect(listNotifications(platform)).toMatchObject([
+    {
+      title: 'Check that parking has started',
+      url: `ritpas://sessions/${session.id}`,
+    },
+  ]);
+});
+
+test('removes the notification of an unconfirmed start on return to the app', async () => {
+  const { platform } = await renderSession('park', { state: 'starting' });
+  await setAppState('background');
+
+  await setAppState('active');
+
+  expect(listNotifications(platform)).toEqual([]);
 });
 
 test('says that parking may be unpaid when the start request gets no reply', async () => {

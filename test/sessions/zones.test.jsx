@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { createFakeApi } from '../fakeApi/createFakeApi';
 import { createParkingZone } from '../fakeApi/mapFactories';
 import { createFakePlatform } from '../fakePlatform/createFakePlatform';
-import { renderApp, triggerEvent } from '../renderApp';
-import { getButton, pressButton, renderStartPanel } from './sessionActions';
+import { advanceTime, renderApp, triggerEvent } from '../renderApp';
+import { getButton, pressButton } from '../userActions';
+import { renderStartPanel } from './sessionActions';
 
 // Inside zone 33012, and 33 m from the zone of createApiWithAdjacentZone.
 const BOUNDARY_POSITION = { lat: 52.0999, lon: 5.125 };
@@ -67,6 +68,14 @@ test('offers the settings when the location permission is blocked', async () => 
   await pressButton(user, 'Zone code');
 
   expect(getButton('Open settings')).toBeOnTheScreen();
+});
+
+test('asks for the code when no position arrives within 15 s', async () => {
+  await renderZoneFinder();
+
+  await advanceTime(15000);
+
+  expect(screen.getByText('We cannot find your location')).toBeOnTheScreen();
 });
 
 test('leads from a zone to the choice when another zone is next to the driver', async () => {

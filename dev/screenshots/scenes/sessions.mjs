@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { openLocation } from '../../../test/e2e/mapActions.mjs';
 import {
   findCharger,
@@ -10,6 +11,7 @@ import { expect, scene as baseScene } from '../scene.mjs';
 const scene = baseScene.extend({ user: provideDriver });
 
 const CHARGING_METER = { kwh: 28.4, powerKw: 92, batteryPercent: 64 };
+const FOREST_POSITION = { lat: 52.09, lon: 5.83 };
 const FEES = [
   { type: 'start', amountCents: 35 },
   { type: 'idle', amountCents: 1500, afterMinutes: 45 },
@@ -105,11 +107,48 @@ scene('zone finder', async ({ app, capture, page, t, user }) => {
   await capture('zones-unknown-code');
 });
 
+scene('zone finder without a zone', async ({ app, capture, page, t, user }) => {
+  await app.open({ user, deviceState: { position: FOREST_POSITION } });
+  await clickButton(page, t('map:zoneCode'));
+  await waitForText(page, t('sessions:zones.noneNearby'));
+  await capture('zones-none-nearby');
+});
+
+scene(
+  'zone finder without permission',
+  async ({ app, capture, page, t, user }) => {
+    await app.open({ user, deviceState: { locationPermission: 'denied' } });
+    await clickButton(page, t('map:position.dismiss'));
+    await clickButton(page, t('map:zoneCode'));
+    await waitForText(page, t('sessions:zones.noPermission'));
+    await capture('zones-no-permission');
+  },
+);
+
+scene('session loading', async ({ app, capture, page, t, user }) => {
+  const sessionId = randomUUID();
+  const sessionPath = `/sessions/${sessionId}`;
+  const link = `ritpas://sessions/${sessionId}`;
+
+  await app.stallRequests(sessionPath);
+  await app.open({ user, link });
+  await expect(
+    page.getByRole('button', { name: t('common:actions.close') }),
+  ).toBeVisible();
+  await capture('session-loading');
+
+  await app.failRequests(sessionPath);
+  await app.restart({ link });
+  await waitForText(page, t('common:actions.retry'));
+  await capture('session-load-error');
+});
+
 scene('charging session', async ({ app, capture, page, t, user }) => {
   const { id } = await startSession(user, 'charge');
   const link = `ritpas://sessions/${id}`;
   const states = {
     starting: { state: 'starting', stateChangedAt: getRelativeTime(1) },
+    stopping: { state: 'stopping', stateChangedAt: getRelativeTime(1) },
     'stop-failed': { state: 'failed', failedCommand: 'stop' },
     active: {},
   };
@@ -150,7 +189,12 @@ scene('parking session', async ({ app, capture, page, t, user }) => {
       failedCommand: 'start',
       failureReason: 'cancelled',
     },
-    active: {},
+    stopping: {
+      state: 'stopping',
+      stateChangedAt: getRelativeTime(1),
+      stopRequestedAt: getRelativeTime(0),
+    },
+    'no-notifications': {},
   };
 
   for (const [name, changes] of Object.entries(states)) {
@@ -161,6 +205,10 @@ scene('parking session', async ({ app, capture, page, t, user }) => {
     await waitForText(page, 'X-999-XX');
     await capture(`session-parking-${name}`);
   }
+
+  await clickButton(page, t('sessions:endTime.allow'));
+  await expect(page.getByRole('alert')).toBeHidden();
+  await capture('session-parking-active');
 
   await clickButton(page, t('sessions:endTime.extend'));
   await page.getByRole('radio').nth(1).click();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isRefusal } from '../../api/errors';
 import useErrorMessage from '../../hooks/useErrorMessage';
 import useStartSession from '../../hooks/useStartSession';
+import { isPastEndTime } from '../../utils/sessionStatus';
 import Button from '../common/Button';
 import SubmitButton from '../common/SubmitButton';
 import FooterNotice from './FooterNotice';
@@ -25,6 +26,7 @@ export default function FailedStartActions({ session }) {
     licensePlate,
     licensePlateCountryCode,
     endsAt,
+    failureReason,
   } = session;
 
   const openLocation = () =>
@@ -35,14 +37,19 @@ export default function FailedStartActions({ session }) {
       return getErrorMessage(error);
     }
     // Neither an unanswered retry nor the app's own timeout has a reason from the server.
-    const reason = (!error && session.failureReason) || 'unconfirmed';
-    return t(MESSAGE_KEY_BY_REASON[reason] ?? `${type}.failures.${reason}`);
+    if (error || !failureReason) {
+      return t(`${type}.failures.unconfirmed`);
+    }
+    return t(
+      MESSAGE_KEY_BY_REASON[failureReason] ??
+        `${type}.failures.${failureReason}`,
+    );
   }
 
   function retryStart() {
     if (type === 'charge') {
       startSession({ type, locationId, connectorId });
-    } else if (endsAt && Date.parse(endsAt) <= Date.now()) {
+    } else if (isPastEndTime(session)) {
       openLocation();
     } else {
       startSession({

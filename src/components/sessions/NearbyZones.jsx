@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useIsPastDeadline from '../../hooks/useIsPastDeadline';
 import useNearbyZones from '../../hooks/useNearbyZones';
 import usePlatform from '../../hooks/usePlatform';
 import usePosition from '../../hooks/usePosition';
@@ -8,6 +10,36 @@ import Notice from '../common/Notice';
 import QueryState from '../common/QueryState';
 import SectionTitle from '../common/SectionTitle';
 import ZoneList from './ZoneList';
+
+const POSITION_TIMEOUT_MS = 15000;
+
+function ZonesSkeleton({ title }) {
+  return (
+    <>
+      <SectionTitle title={title} />
+      <ListSkeleton rowCount={2} />
+    </>
+  );
+}
+
+/** Android grants the permission also while location is switched off, and then sends no position. */
+function LocatingState() {
+  const { t } = useTranslation('sessions');
+  const [deadlineMs] = useState(() => Date.now() + POSITION_TIMEOUT_MS);
+  const hasTimedOut = useIsPastDeadline(deadlineMs);
+
+  return hasTimedOut ? (
+    <EmptyState
+      isCompact
+      icon="crosshairs-off"
+      tone="park"
+      title={t('zones.noPositionTitle')}
+      message={t('zones.noPosition')}
+    />
+  ) : (
+    <ZonesSkeleton title={t('zones.locating')} />
+  );
+}
 
 export default function NearbyZones() {
   const { t } = useTranslation('sessions');
@@ -34,18 +66,14 @@ export default function NearbyZones() {
       />
     );
   }
+  if (!position) {
+    return <LocatingState />;
+  }
 
   return (
     <QueryState
       query={query}
-      skeleton={
-        <>
-          <SectionTitle
-            title={t(position ? 'zones.nearby' : 'zones.locating')}
-          />
-          <ListSkeleton rowCount={2} />
-        </>
-      }
+      skeleton={<ZonesSkeleton title={t('zones.nearby')} />}
     >
       {({ items }) =>
         items.length > 0 ? (

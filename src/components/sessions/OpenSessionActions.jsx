@@ -12,7 +12,12 @@ function StopNotice({ type, status, hasRequestFailed }) {
   const isOnline = useIsOnline();
 
   if (status === 'stopFailed') {
-    return <FooterNotice tone="error" message={t(`${type}.failures.stop`)} />;
+    return (
+      <FooterNotice
+        tone="error"
+        message={t(isOnline ? `${type}.failures.stop` : 'offline.stopFailed')}
+      />
+    );
   }
   if (!isOnline) {
     return (
@@ -28,6 +33,20 @@ function StopNotice({ type, status, hasRequestFailed }) {
   return null;
 }
 
+function getStopButtonProps(type, status, t) {
+  if (status === 'starting') {
+    return { variant: 'tonal', label: t('common:actions.cancel') };
+  }
+  if (status === 'stopFailed') {
+    return {
+      variant: 'danger',
+      icon: 'refresh',
+      label: t('common:actions.retry'),
+    };
+  }
+  return { variant: 'danger', icon: 'stop', label: t(`${type}.stop`) };
+}
+
 /** The footer of an open session: cancel its start, stop it, or change when parking ends. */
 export default function OpenSessionActions({ session, status }) {
   const { t } = useTranslation('sessions');
@@ -37,19 +56,6 @@ export default function OpenSessionActions({ session, status }) {
   const canChangeEndTime = session.type === 'park' && status === 'active';
   const isAwaitingOperator =
     status === 'stopping' && session.state === 'stopping';
-
-  const stopButtonProps = {
-    starting: { variant: 'tonal', label: t('common:actions.cancel') },
-    stopFailed: {
-      variant: 'danger',
-      icon: 'refresh',
-      label: t('common:actions.retry'),
-    },
-  }[status] ?? {
-    variant: 'danger',
-    icon: 'stop',
-    label: t(`${session.type}.stop`),
-  };
 
   return (
     <>
@@ -69,7 +75,7 @@ export default function OpenSessionActions({ session, status }) {
           />
         )}
         <Button
-          {...stopButtonProps}
+          {...getStopButtonProps(session.type, status, t)}
           disabled={!isOnline}
           isLoading={isStopping || isAwaitingOperator}
           onPress={stopSession}

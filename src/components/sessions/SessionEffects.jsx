@@ -3,18 +3,17 @@ import useDistanceReminder from '../../hooks/useDistanceReminder';
 import useEndTimeReminder from '../../hooks/useEndTimeReminder';
 import useOpenSessions from '../../hooks/useOpenSessions';
 import useSessionUpdates from '../../hooks/useSessionUpdates';
-
-const findActiveParking = sessions =>
-  sessions.find(({ type, state }) => type === 'park' && state === 'active') ??
-  null;
+import useUnconfirmedStartReminder from '../../hooks/useUnconfirmedStartReminder';
+import { findParkingSession } from '../../utils/sessionStatus';
 
 /** The work for open sessions that belongs to no screen. */
 export default function SessionEffects() {
   const openSessions = useOpenSessions();
-  const parkingSession = openSessions && findActiveParking(openSessions);
+  const parkingSession = findParkingSession(openSessions, 'active');
 
   useSessionUpdates(openSessions);
   useClosedSessionNotice(openSessions);
+  useUnconfirmedStartReminder(findParkingSession(openSessions, 'starting'));
   useDistanceReminder(parkingSession);
   useEndTimeReminder(parkingSession);
 

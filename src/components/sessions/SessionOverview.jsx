@@ -13,6 +13,7 @@ import StatusBadge from '../common/StatusBadge';
 import NavyHeader from '../layout/NavyHeader';
 import ScrollScreen from '../layout/ScrollScreen';
 import TopBar from '../layout/TopBar';
+import EndTimePermissionNotice from './EndTimePermissionNotice';
 import FailedStartActions from './FailedStartActions';
 import OpenSessionActions from './OpenSessionActions';
 import ReminderRow from './ReminderRow';
@@ -70,6 +71,7 @@ export default function SessionOverview({ session }) {
   const { t } = useTranslation('sessions');
   const { type } = session;
   const status = useSessionStatus(session);
+  const isActiveParking = type === 'park' && status === 'active';
   useSessionOutcome(session, status);
   useAnnouncement(t(`${type}.status.${status}`));
 
@@ -96,8 +98,9 @@ export default function SessionOverview({ session }) {
       footer={<SessionActions session={session} status={status} />}
     >
       {isRunningStatus(status) && <SessionMetrics session={session} />}
+      {isActiveParking && session.endsAt && <EndTimePermissionNotice />}
       <SessionDetails session={session} status={status} />
-      {type === 'park' && status === 'active' && (
+      {isActiveParking && (
         <Card>
           <ReminderRow />
         </Card>

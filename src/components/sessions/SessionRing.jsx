@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SERVICE_ICONS } from '../../config/services';
 import useBudget from '../../hooks/useBudget';
 import useFormatters from '../../hooks/useFormatters';
@@ -8,70 +7,14 @@ import { formatTimer } from '../../utils/durations';
 import { joinTexts } from '../../utils/locationTexts';
 import { getElapsedSeconds, projectBudget } from '../../utils/sessionEstimates';
 import { isFailedStatus } from '../../utils/sessionStatus';
-import AppText from '../common/AppText';
-import Icon from '../common/Icon';
-import ProgressRing from './ProgressRing';
+import LabelledRing from './LabelledRing';
 
-const COMPACT_WINDOW_HEIGHT = 700;
-const REGULAR_LAYOUT = {
-  size: 244,
-  energy: 'hero',
-  timer: 'display',
-  status: 'heading',
-};
-const COMPACT_LAYOUT = {
-  size: 184,
-  energy: 'display',
-  timer: 'figure',
-  status: 'label',
-};
 const STATUS_ICONS = {
   startFailed: 'alert',
   stopFailed: 'alert',
   cancelled: 'cancel',
   ended: 'check-bold',
 };
-
-/** `kind` selects the type size of `value`. The ring cannot grow, so its text barely scales. */
-function LabelledRing({
-  kind,
-  icon,
-  color = 'accent',
-  value,
-  caption,
-  ...ringProps
-}) {
-  const { height } = useWindowDimensions();
-  const layout =
-    height < COMPACT_WINDOW_HEIGHT ? COMPACT_LAYOUT : REGULAR_LAYOUT;
-
-  return (
-    <ProgressRing size={layout.size} color={color} {...ringProps}>
-      <View accessible style={styles.content}>
-        <Icon name={icon} size={layout.size / 8} color={color} />
-        <AppText
-          variant={layout[kind]}
-          color="onHeader"
-          align="center"
-          maxFontSizeMultiplier={1}
-          style={kind === 'status' && styles.status}
-        >
-          {value}
-        </AppText>
-        {Boolean(caption) && (
-          <AppText
-            color="onHeaderVariant"
-            align="center"
-            maxFontSizeMultiplier={1.2}
-            style={styles.caption}
-          >
-            {caption}
-          </AppText>
-        )}
-      </View>
-    </ProgressRing>
-  );
-}
 
 /** Returns the ring's `progress` and `caption` for the share of the budget, if that is known. */
 function useBudgetGauge(session, nowMs) {
@@ -164,9 +107,3 @@ export default function SessionRing({ session, status }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { alignItems: 'center', paddingBottom: 10 },
-  status: { marginTop: 6, paddingHorizontal: '8%' },
-  caption: { paddingHorizontal: 8 },
-});
