@@ -45,14 +45,15 @@ export const buildRegion = ({ lat, lon }, spanDegrees) => ({
   longitudeDelta: spanDegrees,
 });
 
+const getRange = values => [
+  values.reduce((min, value) => Math.min(min, value)),
+  values.reduce((max, value) => Math.max(max, value)),
+];
+
 /** Returns the region around `[lon, lat]` pairs, enlarged by the factor `scale`. */
 export function buildEnclosingRegion(positions, scale) {
-  const [[minLon, maxLon], [minLat, maxLat]] = [0, 1].map(axis => {
-    const values = positions
-      .map(position => position[axis])
-      .sort((first, second) => first - second);
-    return [values[0], values[values.length - 1]];
-  });
+  const [minLon, maxLon] = getRange(positions.map(([lon]) => lon));
+  const [minLat, maxLat] = getRange(positions.map(([, lat]) => lat));
   return {
     latitude: (minLat + maxLat) / 2,
     longitude: (minLon + maxLon) / 2,
@@ -93,6 +94,7 @@ export const getBboxCenter = ([minLon, minLat, maxLon, maxLat]) => ({
 export const isInBbox = ({ lat, lon }, [minLon, minLat, maxLon, maxLat]) =>
   lon >= minLon && lon <= maxLon && lat >= minLat && lat <= maxLat;
 
+/** The distance from the origin of the plane to a line segment. */
 function getSegmentDistance([startX, startY], [endX, endY]) {
   const deltaX = endX - startX;
   const deltaY = endY - startY;

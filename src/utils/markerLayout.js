@@ -1,5 +1,5 @@
 import { LOCATION_TYPES } from '../config/map';
-import { compareTypes } from './locationTypes';
+import { compareTypes, filterByTypes } from './locationTypes';
 import {
   getBboxWidthMeters,
   getLongitudeScale,
@@ -12,22 +12,24 @@ const LOCATION_SIZE = { width: 68, height: 30 };
 const CLUSTER_SIZE = { width: 36, height: 36 };
 const CLUSTER_GAP = 14;
 
+export const isCluster = marker => marker.locationCount !== undefined;
+
 const getSize = marker => (marker.locations ? LOCATION_SIZE : CLUSTER_SIZE);
 
 // The order decides which of two overlapping markers keeps its label, so it must survive a pan.
 const compareLocations = (first, second) =>
   compareTypes(first, second) || (first.id < second.id ? -1 : 1);
 
-/** The cheapest stops come first. Then the types take turns, so that none loses all its labels. */
+/** The cheapest stops come first. Then the types alternate, so that none loses all its labels. */
 function prioritizeStops(stops) {
-  const getRank = stop => {
-    const stopIndex = stops
-      .filter(({ type }) => type === stop.type)
-      .indexOf(stop);
-    return stop.isCheapest
-      ? -1
-      : (stopIndex + LOCATION_TYPES.indexOf(stop.type)) % 2;
-  };
+  function getRank(stop) {
+    if (stop.isCheapest) {
+      return 0;
+    }
+    const indexInType = filterByTypes(stops, [stop.type]).indexOf(stop);
+    const typeIndex = LOCATION_TYPES.indexOf(stop.type);
+    return indexInType % 2 === typeIndex % 2 ? 1 : 2;
+  }
   return [...stops].sort((first, second) => getRank(first) - getRank(second));
 }
 
@@ -37,7 +39,7 @@ function areOverlapping(first, second, degreesPerPoint) {
     Math.abs(first.lat - second.lat) /
     getLongitudeScale(first.lat) /
     degreesPerPoint;
-  const gap = first.locationCount && second.locationCount ? CLUSTER_GAP : 0;
+  const gap = isCluster(first) && isCluster(second) ? CLUSTER_GAP : 0;
   return (
     distanceX < gap + (getSize(first).width + getSize(second).width) / 2 &&
     distanceY < gap + (getSize(first).height + getSize(second).height) / 2
@@ -68,7 +70,7 @@ function isOnRoute(marker, { coordinates, corridorMeters, stops }) {
   }
   // Most locations of a cluster that is wider than the corridor lie outside it.
   const fitsCorridor =
-    !marker.bbox || getBboxWidthMeters(marker.bbox) <= 2 * corridorMeters;
+    !isCluster(marker) || getBboxWidthMeters(marker.bbox) <= 2 * corridorMeters;
   return fitsCorridor && isNearLine(marker, coordinates, corridorMeters);
 }
 
@@ -98,16 +100,22 @@ export function layOutMarkers({ locations, clusters, route, degreesPerPoint }) {
 
   const placedMarkers = [];
   for (const marker of prioritizedMarkers) {
-    const obstacle = [
+    const overlappedMarker = [
       ...placedMarkers.filter(({ variant }) => variant === 'full'),
       ...pins,
     ].find(other => areOverlapping(other, marker, degreesPerPoint));
     if (route && !isOnRoute(marker, route)) {
       placedMarkers.push({ ...marker, variant: 'dimmed' });
-    } else if (obstacle?.locationCount && marker.locationCount) {
-      obstacle.locationCount += marker.locationCount;
+    } else if (
+      overlappedMarker &&
+      [overlappedMarker, marker].every(isCluster)
+    ) {
+      overlappedMarker.locationCount += marker.locationCount;
     } else {
-      placedMarkers.push({ ...marker, variant: obstacle ? 'compact' : 'full' });
+      placedMarkers.push({
+        ...marker,
+        variant: overlappedMarker ? 'compact' : 'full',
+      });
     }
   }
   return placedMarkers;

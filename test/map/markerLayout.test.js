@@ -93,7 +93,7 @@ test('a marker under the pin of the destination becomes compact', () => {
   });
 });
 
-test('overlapping fuel and charge stops take turns to keep their label', () => {
+test('overlapping fuel and charge stops alternate in keeping their label', () => {
   const stops = [
     createStation('firstFuel', 5),
     { ...createStation('firstCharge', 5.001), type: 'charge' },

@@ -5,7 +5,7 @@ import useFormatters from '../../hooks/useFormatters';
 import useLocationTexts from '../../hooks/useLocationTexts';
 import { getMarkerAppearance } from '../../utils/locationAppearance';
 import { joinTexts } from '../../utils/locationTexts';
-import { layOutMarkers } from '../../utils/markerLayout';
+import { isCluster, layOutMarkers } from '../../utils/markerLayout';
 import MapMarker from './MapMarker';
 
 // The native map removes and adds again a marker whose index among its siblings changes.
@@ -68,9 +68,9 @@ export default function MarkerLayer({
 
   return markers.map(marker => {
     const { id, lat, lon, variant } = marker;
-    const { description, ...appearance } = marker.locations
-      ? describeLocations(marker.locations)
-      : describeCluster(marker);
+    const { description, ...appearance } = isCluster(marker)
+      ? describeCluster(marker)
+      : describeLocations(marker.locations);
     const routeState =
       route && t(variant === 'dimmed' ? 'markers.offRoute' : 'markers.onRoute');
     return (

@@ -24,6 +24,7 @@ import usePosition from '../../hooks/usePosition';
 import useTripRoute from '../../hooks/useTripRoute';
 import useViewportLocations from '../../hooks/useViewportLocations';
 import { selectTrip } from '../../store/slices/tripSlice';
+import { isCluster } from '../../utils/markerLayout';
 
 export default function MapScreen({ navigation }) {
   const { t } = useTranslation('map');
@@ -48,7 +49,7 @@ export default function MapScreen({ navigation }) {
   }
 
   function handleMarkerPress(marker) {
-    if (!marker.locations) {
+    if (isCluster(marker)) {
       const [minLon, , maxLon] = marker.bbox;
       camera.centerOnPoint(marker, { spanDegrees: maxLon - minLon });
     } else if (marker.locations.length > 1) {
