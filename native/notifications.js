@@ -26,6 +26,14 @@ const SERVICE_OPTIONS = {
 };
 
 const urlListeners = new Set();
+let finishServiceTask = null;
+
+/** Android keeps JavaScript's timers running in the background while this task is pending. */
+function runServiceTask() {
+  return new Promise(resolve => {
+    finishServiceTask = resolve;
+  });
+}
 
 async function handleNotificationEvent({ type, detail }) {
   if (type === EventType.PRESS) {
@@ -53,8 +61,7 @@ async function buildNotification(content, channel, androidOptions) {
 
 /** Call once, outside React: Android delivers events while no activity exists. */
 export function registerNotificationHandlers() {
-  // The service runs while this promise is pending, until stopForegroundService.
-  notifee.registerForegroundService(() => new Promise(() => {}));
+  notifee.registerForegroundService(runServiceTask);
   notifee.onBackgroundEvent(handleNotificationEvent);
   notifee.onForegroundEvent(handleNotificationEvent);
 }
@@ -106,5 +113,8 @@ export const notifications = {
     }
   },
 
-  stopForegroundService: () => notifee.stopForegroundService(),
+  async stopForegroundService() {
+    finishServiceTask?.();
+    await notifee.stopForegroundService();
+  },
 };

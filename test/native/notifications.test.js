@@ -1,6 +1,9 @@
 import { Platform } from 'react-native';
 import notifee, { AlarmType, TriggerType } from 'react-native-notify-kit';
-import { notifications } from '../../native/notifications';
+import {
+  notifications,
+  registerNotificationHandlers,
+} from '../../native/notifications';
 
 jest.mock('react-native-notify-kit', () =>
   require('react-native-notify-kit/jest-mock'),
@@ -66,4 +69,15 @@ test('shows no service notification on iOS', async () => {
   await notifications.startForegroundService(CONTENT);
 
   expect(notifee.displayNotification).not.toHaveBeenCalled();
+});
+
+test('finishes the background task when the service stops', async () => {
+  registerNotificationHandlers();
+  const [runServiceTask] = notifee.registerForegroundService.mock.lastCall;
+  const onFinished = jest.fn();
+  runServiceTask().then(onFinished);
+
+  await notifications.stopForegroundService();
+
+  expect(onFinished).toHaveBeenCalled();
 });
