@@ -6,7 +6,7 @@ It is a separate loopback process, so the API under test has no such routes.
 from typing import Any
 from uuid import UUID, uuid4
 
-from flask import Flask, Response, request
+from flask import Flask, Response, abort, request
 
 from ritpas.accounts.auth_sessions import create_auth_session
 from ritpas.accounts.models import Locale, Role, User
@@ -24,6 +24,13 @@ JsonObject = dict[str, Any]
 
 app = Flask(__name__)
 app.config["TRUSTED_HOSTS"] = ["127.0.0.1"]
+
+
+@app.before_request
+def require_local_request() -> None:
+    """Refuse what another web page sends through the developer's browser."""
+    if request.headers.get("Sec-Fetch-Site") in {"cross-site", "same-site"}:
+        abort(403)
 
 
 @app.get("/health")

@@ -53,6 +53,8 @@ export default defineConfig(({ mode }) => ({
   server: {
     host: '127.0.0.1',
     strictPort: true,
+    // The default lets a page on any localhost port call the control server through the proxy.
+    cors: false,
     proxy: {
       ...createProxyEntry('/api', process.env.PUBLIC_URL),
       ...createProxyEntry('/simulators', process.env.SIMULATORS_URL),

@@ -3,6 +3,7 @@ import express from 'express';
 import { createCardIssuerSimulator } from './cardIssuer/index.mjs';
 import { createChargeOperatorSimulator } from './chargeOperator/index.mjs';
 import { createGeocoderSimulator } from './geocoder/index.mjs';
+import { requireLocalRequest } from './localRequests.mjs';
 import { createMailSimulator } from './mail/index.mjs';
 import { createParkingOperatorSimulator } from './parkingOperator/index.mjs';
 import { createRouterSimulator } from './router/index.mjs';
@@ -17,7 +18,7 @@ const FACTORIES_BY_PATH = {
 };
 
 const { env } = process;
-const app = express();
+const app = express().use(requireLocalRequest);
 
 for (const [path, createSimulator] of Object.entries(FACTORIES_BY_PATH)) {
   const baseUrl = env.SIMULATORS_URL + path;

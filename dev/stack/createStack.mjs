@@ -38,8 +38,7 @@ export function createStack({ env, output }) {
 
   function startGunicorn(name, url, ...args) {
     const bind = `--bind=${new URL(url).host}`;
-    const options = [bind, '--log-level=warning', '--no-control-socket'];
-    startPython(name, 'gunicorn', ...options, ...args);
+    startPython(name, 'gunicorn', bind, '--log-level=warning', ...args);
     return waitUntilAvailable(`${url}/health`, processes.signal);
   }
 

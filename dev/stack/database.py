@@ -15,6 +15,8 @@ from sqlalchemy import make_url
 # The database's comment from its creation until the seed has finished. Only a database with
 # this comment is ever recreated.
 INCOMPLETE_SEED_COMMENT = "Ritpas dev seed is incomplete"
+# DATABASE_URL may be exported for another project, whose database must not be migrated.
+RITPAS_TABLE_NAME = "charge_tokens"
 CONNECT_TIMEOUT_SECONDS = 5
 
 DATABASE_URL = make_url(os.environ["DATABASE_URL"]).set(drivername="postgresql")
@@ -45,10 +47,10 @@ def delete_redis_keys() -> None:
         client.delete(key)
 
 
-def has_tables() -> bool:
+def list_table_names() -> set[str]:
     with connect_postgres(DATABASE_NAME) as connection:
-        query = "SELECT 1 FROM pg_tables WHERE schemaname = 'public'"
-        return connection.execute(query).fetchone() is not None
+        query = "SELECT tablename FROM pg_tables WHERE schemaname = 'public'"
+        return {table_name for (table_name,) in connection.execute(query)}
 
 
 def prepare_database() -> None:
@@ -64,11 +66,16 @@ def prepare_database() -> None:
         remove_database()
         execute_statement("CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'")
 
-    if has_tables():
-        sys.stdout.write("seeded")
-    else:
+    table_names = list_table_names()
+    if not table_names:
         execute_statement("COMMENT ON DATABASE {name} IS {comment}", INCOMPLETE_SEED_COMMENT)
         sys.stdout.write("empty")
+    elif RITPAS_TABLE_NAME in table_names:
+        sys.stdout.write("seeded")
+    else:
+        sys.exit(
+            f'Database "{DATABASE_NAME}" belongs to another program: unset or change DATABASE_URL.'
+        )
 
 
 def mark_seeded() -> None:

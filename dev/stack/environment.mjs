@@ -55,7 +55,8 @@ export function createStackEnv({ ports, databaseName }) {
     PYTHONUNBUFFERED: '1',
     // Without cached bytecode, each of the stack's processes compiles every package again.
     PYTHONDONTWRITEBYTECODE: '',
-    NO_PROXY: '127.0.0.1',
+    // Python prefers this spelling to NO_PROXY.
+    no_proxy: '127.0.0.1',
     // Without this, macOS aborts a forked gunicorn worker that loads a system framework.
     OBJC_DISABLE_INITIALIZE_FORK_SAFETY: 'YES',
   };

@@ -14,6 +14,7 @@ const DEFAULT_STATE = {
   locationPermission: 'granted',
   backgroundLocationPermission: 'denied',
   notificationsPermission: 'denied',
+  exactAlarmsPermission: 'granted',
   // added | cancelled | refused | unavailable
   walletResult: 'added',
   walletCards: [],

@@ -8,7 +8,6 @@ const BROWSER_MESSAGE_PATTERNS = [
   /^Failed to load resource/,
   /^WebSocket connection to/,
   /`useNativeDriver` is not supported/,
-  /^BackHandler is not supported on web/,
 ];
 
 function isAppProblem(message) {
