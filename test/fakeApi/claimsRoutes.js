@@ -1,8 +1,6 @@
 import { createId } from './createId';
 import { FakeApiError } from './FakeApiError';
 
-const PAGE_SIZE = 50;
-
 export function buildClaim(overrides) {
   const id = overrides?.id ?? createId();
   return {
@@ -24,6 +22,7 @@ export function buildClaim(overrides) {
 
 export const createState = () => ({
   claims: [],
+  claimPageSize: 50,
   duplicateCheck: { duplicateOf: null, merchantName: null },
 });
 
@@ -65,8 +64,8 @@ export const handlers = {
       .filter(claim => query.status.includes(claim.status))
       .sort((first, second) => second.date.localeCompare(first.date));
     const startIndex = claims.findIndex(({ id }) => id === query.cursor) + 1;
-    const items = claims.slice(startIndex, startIndex + PAGE_SIZE);
-    const hasNextPage = startIndex + PAGE_SIZE < claims.length;
+    const items = claims.slice(startIndex, startIndex + state.claimPageSize);
+    const hasNextPage = startIndex + state.claimPageSize < claims.length;
     return { items, nextCursor: hasNextPage ? items.at(-1).id : null };
   },
 
