@@ -3,7 +3,7 @@ import { isRefusal } from '../api/errors';
 import { useGetTransactionQuery } from '../api/generated/api';
 import { selectListedTransaction } from '../api/transactionsApi';
 
-/** The transaction's query. The list's copy stands in until it has data, so it opens offline too. */
+/** The transaction's query. Until its reply arrives, the data is the list's item, so it opens offline too. */
 export default function useTransaction(transactionId) {
   const query = useGetTransactionQuery({ transactionId });
   const listedTransaction = useSelector(state =>

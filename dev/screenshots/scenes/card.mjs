@@ -132,3 +132,14 @@ scene('pay with card', async ({ app, backend, page, t, capture }) => {
   await pressButton(page, t('map:detail.payWithCard'));
   await capture('pay-budget-exhausted');
 });
+
+scene(
+  'pay on a phone without a wallet',
+  async ({ app, backend, page, t, capture }) => {
+    const user = await backend.createDriver({ services: ['fuel', 'expense'] });
+    await app.open({ user, deviceState: { walletResult: 'unavailable' } });
+    await openPayWithCard({ page, t, user });
+    await expect(page.getByText(t('card:pay.claimInstead'))).toBeVisible();
+    await capture('pay-wallet-unavailable');
+  },
+);

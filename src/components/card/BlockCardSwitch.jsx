@@ -14,18 +14,16 @@ export default function BlockCardSwitch({ card }) {
   const { t } = useTranslation('card');
   const { haptics } = usePlatform();
   const isOnline = useIsOnline();
-  const blockMutation = useBlockCardMutation();
-  const unblockMutation = useUnblockCardMutation();
+  const [blockCard, blockState] = useBlockCardMutation();
+  const [unblockCard, unblockState] = useUnblockCardMutation();
   const isBlocked = card.status === 'blocked';
-  const [toggleBlock, { error, isLoading }] = isBlocked
-    ? unblockMutation
-    : blockMutation;
-  const [, previousToggle] = isBlocked ? blockMutation : unblockMutation;
+  const { error, isLoading } = isBlocked ? unblockState : blockState;
 
   async function handleValueChange() {
-    // Its reply may have been lost, and that error must not return with the old status.
-    previousToggle.reset();
-    const result = await toggleBlock();
+    // The error of a lost reply must not reappear when the status changes back.
+    blockState.reset();
+    unblockState.reset();
+    const result = await (isBlocked ? unblockCard() : blockCard());
     haptics.triggerFeedback(result.error ? 'error' : 'success');
   }
 

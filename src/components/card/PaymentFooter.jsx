@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { SIZE } from '../../config/theme';
 import useCanClaim from '../../hooks/useCanClaim';
 import useIsOnline from '../../hooks/useIsOnline';
-import useWallet from '../../hooks/useWallet';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
@@ -29,10 +28,9 @@ function WaitingForPayment() {
 }
 
 /** The first reason why the driver cannot pay, with the next step; otherwise the waiting state. */
-export default function PaymentFooter({ card, budget }) {
+export default function PaymentFooter({ card, budget, wallet }) {
   const { t } = useTranslation('card');
   const navigation = useNavigation();
-  const wallet = useWallet(card);
   const canClaim = useCanClaim();
 
   if (budget?.availableCents <= 0) {

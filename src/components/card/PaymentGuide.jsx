@@ -7,10 +7,11 @@ import ListRow from '../common/ListRow';
 import BudgetLeftRow from '../sessions/BudgetLeftRow';
 
 /** The location, the budget that is left for it, and how to pay there. */
-export default function PaymentGuide({ location, budget }) {
+export default function PaymentGuide({ location, budget, wallet }) {
   const { t } = useTranslation('card');
   const service = SERVICE_BY_LOCATION_TYPE[location.type];
   const walletName = Platform.OS === 'ios' ? 'apple' : 'google';
+  const isBudgetExhausted = budget?.availableCents <= 0;
 
   return (
     <>
@@ -31,11 +32,12 @@ export default function PaymentGuide({ location, budget }) {
           />
         )}
       </Card>
-      {budget?.availableCents <= 0 ? (
+      {isBudgetExhausted && (
         <AppText color="onSurfaceVariant" align="center">
           {t('pay.budgetHint')}
         </AppText>
-      ) : (
+      )}
+      {!isBudgetExhausted && wallet.status !== 'unavailable' && (
         <Card hasDividers>
           <ListRow
             accessible

@@ -18,11 +18,13 @@ import useBudget from '../../hooks/useBudget';
 import useMapFilters from '../../hooks/useMapFilters';
 import useNewCardPayment from '../../hooks/useNewCardPayment';
 import usePlatform from '../../hooks/usePlatform';
+import useWallet from '../../hooks/useWallet';
 
 export default function PayWithCardScreen({ navigation, route }) {
   const { t } = useTranslation('card');
   const { haptics } = usePlatform();
   const cardQuery = useGetCardQuery();
+  const wallet = useWallet(cardQuery.currentData);
   const { activeFilters } = useMapFilters();
   // With the filters, this is Location Detail's cache entry, so it needs no connection.
   const locationQuery = useGetLocationQuery({
@@ -53,7 +55,11 @@ export default function PayWithCardScreen({ navigation, route }) {
     <ScrollScreen
       footer={
         cardQuery.currentData && (
-          <PaymentFooter card={cardQuery.currentData} budget={budget} />
+          <PaymentFooter
+            card={cardQuery.currentData}
+            budget={budget}
+            wallet={wallet}
+          />
         )
       }
       header={
@@ -73,7 +79,13 @@ export default function PayWithCardScreen({ navigation, route }) {
               query={locationQuery}
               skeleton={<ListSkeleton rowCount={2} />}
             >
-              {location => <PaymentGuide location={location} budget={budget} />}
+              {location => (
+                <PaymentGuide
+                  location={location}
+                  budget={budget}
+                  wallet={wallet}
+                />
+              )}
             </QueryState>
           </>
         )}
