@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import useFormatters from './useFormatters';
+import useLocationTexts from './useLocationTexts';
 
 /** Formatters for the facts of a connector. Those of optional facts return null for null. */
 export default function useConnectorTexts() {
   const { t } = useTranslation('sessions');
   const { formatDuration, formatEuroCents, formatNumber } = useFormatters();
+  const { formatPower } = useLocationTexts();
 
   const formatFee = (fee, currency) =>
     [
@@ -26,8 +28,7 @@ export default function useConnectorTexts() {
   return {
     formatFee,
     formatType: type => t(`map:connectorTypes.${type}`),
-    formatPower: kw =>
-      kw === null ? null : `${formatNumber(kw, kw < 20 ? 1 : 0)} kW`,
+    formatPower,
     formatEvseNumber: evseNumber =>
       evseNumber && t('connectors.number', { evseNumber }),
     formatEnergyPrice: ({ tariffCentsPerKwh, currency }) =>

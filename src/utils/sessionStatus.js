@@ -1,4 +1,4 @@
-const COMMAND_TIMEOUT_MS = 60000;
+export const COMMAND_TIMEOUT_MS = 60000;
 const FAILED_START_VISIBILITY_MS = 12 * 3600 * 1000;
 
 const OVERDUE_STATUS_BY_STATE = {
@@ -7,9 +7,12 @@ const OVERDUE_STATUS_BY_STATE = {
   stopping: 'stopFailed',
 };
 
+export const isPendingState = state =>
+  state === 'starting' || state === 'stopping';
+
 /** Returns when the state lapses even without a message from the server, or null if it does not. */
 export function getStateDeadline({ state, stateChangedAt, endsAt }) {
-  if (state === 'starting' || state === 'stopping') {
+  if (isPendingState(state)) {
     return Date.parse(stateChangedAt) + COMMAND_TIMEOUT_MS;
   }
   return state === 'active' && endsAt ? Date.parse(endsAt) : null;

@@ -127,12 +127,19 @@ test('opens the session when the reminder is tapped', async () => {
   expect(screen.getByRole('heading', { name: 'Parking' })).toBeOnTheScreen();
 });
 
-test('runs the watch and the foreground service only until parking ends', async () => {
-  const { api, platform, session } = await parkAndLeaveApp();
+test('starts the foreground service once, also across a resume', async () => {
+  const { platform } = await parkAndLeaveApp();
+
   await setAppState('active');
+
   expect(platform.notifications.startForegroundService).toHaveBeenCalledTimes(
     1,
   );
+});
+
+test('stops the watch and the foreground service when parking ends', async () => {
+  const { api, platform, session } = await parkAndLeaveApp();
+  await setAppState('active');
 
   await triggerEvent(() => endSession(api, session, 435));
 

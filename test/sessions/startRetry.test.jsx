@@ -114,6 +114,26 @@ test('fails a start after 60 s when the server stays silent', async () => {
   expect(getButton('Try again')).toBeEnabled();
 });
 
+test('does not fail a start at once when the clock of the phone is ahead', async () => {
+  await renderSession('park', {
+    state: 'starting',
+    stateChangedAt: '2027-01-10T09:36:00+01:00',
+  });
+
+  expect(screen.getByText('Starting parking…')).toBeOnTheScreen();
+});
+
+test('does not fail a start on resume before the server has answered', async () => {
+  const { api } = await renderSession('park', { state: 'starting' });
+  await setAppState('background');
+  await advanceTime(120000);
+  api.setLatency(1000);
+
+  await setAppState('active');
+
+  expect(screen.getByText('Starting parking…')).toBeOnTheScreen();
+});
+
 test('shows a session that turns active after its start had failed', async () => {
   const { api, session } = await renderSession('charge', { state: 'starting' });
   await triggerEvent(() => failCommand(api, session, 'timeout'));

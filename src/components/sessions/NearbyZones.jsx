@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import useIsPastDeadline from '../../hooks/useIsPastDeadline';
+import useIsScreenActive from '../../hooks/useIsScreenActive';
 import useNearbyZones from '../../hooks/useNearbyZones';
 import usePlatform from '../../hooks/usePlatform';
 import usePosition from '../../hooks/usePosition';
@@ -25,7 +26,11 @@ function ZonesSkeleton({ title }) {
 /** Android grants the permission also while location is switched off, and then sends no position. */
 function LocatingState() {
   const { t } = useTranslation('sessions');
-  const [deadlineMs] = useState(() => Date.now() + POSITION_TIMEOUT_MS);
+  const isScreenActive = useIsScreenActive();
+  const deadlineMs = useMemo(
+    () => (isScreenActive ? Date.now() + POSITION_TIMEOUT_MS : null),
+    [isScreenActive],
+  );
   const hasTimedOut = useIsPastDeadline(deadlineMs);
 
   return hasTimedOut ? (

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import useConnectorTexts from '../../hooks/useConnectorTexts';
 import useFormatters from '../../hooks/useFormatters';
 import MetricsCard from '../common/MetricsCard';
 import SessionEstimate from './SessionEstimate';
@@ -7,8 +6,7 @@ import SessionTimer from './SessionTimer';
 
 export default function SessionMetrics({ session }) {
   const { t } = useTranslation('sessions');
-  const { formatDuration, formatEuroCents } = useFormatters();
-  const { formatPower } = useConnectorTexts();
+  const { formatDuration, formatEuroCents, formatNumber } = useFormatters();
   const formatWholeMinutes = seconds =>
     formatDuration(seconds - (seconds % 60));
 
@@ -21,7 +19,10 @@ export default function SessionMetrics({ session }) {
           },
           {
             label: t('metrics.power'),
-            value: formatPower(session.powerKw) ?? '–',
+            value:
+              session.powerKw === null
+                ? '–'
+                : t('map:power', { kw: formatNumber(session.powerKw, 1) }),
           },
         ]
       : [

@@ -1,13 +1,15 @@
+import { useTranslation } from 'react-i18next';
 import ErrorState from '../../components/common/ErrorState';
 import ListSkeleton from '../../components/common/ListSkeleton';
 import NavyHeader from '../../components/layout/NavyHeader';
 import ScrollScreen from '../../components/layout/ScrollScreen';
 import TopBar from '../../components/layout/TopBar';
-import ProgressRing from '../../components/sessions/ProgressRing';
+import LabelledRing from '../../components/sessions/LabelledRing';
 import SessionOverview from '../../components/sessions/SessionOverview';
 import useSessionQuery from '../../hooks/useSessionQuery';
 
 export default function ActiveSessionScreen({ route }) {
+  const { t } = useTranslation('sessions');
   const {
     currentData: session,
     error,
@@ -32,7 +34,12 @@ export default function ActiveSessionScreen({ route }) {
           topBar={<TopBar isOnHeader navigationIcon="collapse" />}
           overlap={50}
         >
-          <ProgressRing size={200} isIndeterminate />
+          <LabelledRing
+            isIndeterminate
+            kind="status"
+            icon="timer-outline"
+            value={t('loading')}
+          />
         </NavyHeader>
       }
     >
