@@ -1,6 +1,6 @@
 """A loopback proxy that interrupts a connection without touching the server behind it."""
 
-import select
+import selectors
 import socket
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
@@ -65,8 +65,12 @@ class ForwardingHandler(BaseRequestHandler):
             self.forward_data({self.request: upstream, upstream: self.request})
 
     def forward_data(self, destination_by_source: dict[socket.socket, socket.socket]) -> None:
+        # select() fails above 1,024 descriptors, which a paused proxy accumulates.
+        selector = selectors.PollSelector()
+        for source in destination_by_source:
+            selector.register(source, selectors.EVENT_READ)
         while not self.server.is_refusing:
-            sources, _, _ = select.select(destination_by_source, [], [], POLL_INTERVAL_SECONDS)
+            sources = [key.fileobj for key, _ in selector.select(POLL_INTERVAL_SECONDS)]
             self.server.forwarding_event.wait()
             for source in sources:
                 data = source.recv(BUFFER_BYTES)

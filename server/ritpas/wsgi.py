@@ -2,7 +2,7 @@
 
 import gc
 
-from gunicorn.errors import AppImportError
+from gunicorn.errors import AppImportError  # type: ignore[import-untyped]
 
 from ritpas.app import create_app
 from ritpas.clients.registry import create_clients
