@@ -46,3 +46,9 @@ export const DEFAULT_FILTERS = {
   minKw: null,
   availableOnly: false,
 };
+
+export const MAPS_APP_ICONS = {
+  apple: 'apple',
+  google: 'google-maps',
+  waze: 'waze',
+};

@@ -102,10 +102,16 @@ const DARK_COLORS = {
   backdrop: 'rgba(0, 0, 0, 0.65)',
 };
 
-const SHADOWS = {
+const LIGHT_SHADOWS = {
   card: '0 2px 8px rgba(6, 12, 40, 0.06)',
   floating: '0 4px 14px rgba(6, 12, 40, 0.18)',
   sheet: '0 -3px 14px rgba(6, 12, 40, 0.1)',
+};
+
+// A shadow does not show on a dark surface, so a line marks the edge.
+const DARK_SHADOWS = {
+  ...LIGHT_SHADOWS,
+  sheet: `0 -1px 0 ${DARK_COLORS.outlineVariant}`,
 };
 
 const createFont = (fontSize, lineHeight, fontWeight, letterSpacing = 0) => ({
@@ -145,7 +151,7 @@ const createTheme = (paperTheme, colors, tones) => ({
     error: tones.error.text,
   },
   fonts: { ...paperTheme.fonts, ...FONTS },
-  shadows: SHADOWS,
+  shadows: paperTheme.dark ? DARK_SHADOWS : LIGHT_SHADOWS,
   tones,
 });
 

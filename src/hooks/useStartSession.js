@@ -1,19 +1,12 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
 import { useRef } from 'react';
 import { shallowEqual, useDispatch } from 'react-redux';
 import { isRefusal } from '../api/errors';
 import { useStartSessionMutation } from '../api/generated/api';
 import { cacheSession } from '../api/sessionsApi';
+import { showOverTabs } from '../utils/navigationActions';
 import usePlatform from './usePlatform';
-
-/** Leaves only the tabs under the session, so that closing it or its receipt returns to them. */
-const showSessionOverTabs = sessionId => state =>
-  CommonActions.reset({
-    ...state,
-    index: 1,
-    routes: [state.routes[0], { name: 'ActiveSession', params: { sessionId } }],
-  });
 
 /** `startSession(request)` takes the body of POST /sessions without its key, and opens the session. */
 export default function useStartSession() {
@@ -51,7 +44,9 @@ export default function useStartSession() {
       // The key's session has ended since its reply was lost, so this is a new start.
       await startSession(request);
     } else if (navigation.isFocused()) {
-      navigation.dispatch(showSessionOverTabs(result.data.id));
+      navigation.dispatch(
+        showOverTabs('ActiveSession', { sessionId: result.data.id }),
+      );
     }
   }
 

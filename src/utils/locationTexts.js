@@ -3,8 +3,15 @@ const MIN_WHOLE_KW = 20;
 export const joinTexts = (texts, separator = ' · ') =>
   texts.filter(Boolean).join(separator);
 
-/** Returns the functions that put a LocationSummary into words. `t` has the namespace `map`. */
-export function createLocationTexts(t, { formatEuroCents, formatNumber }) {
+/**
+ * Returns the functions that put a LocationSummary into words. `t` has the namespace `map`, and
+ * `fuelType` is the fuel that a station's `price` is for.
+ */
+export function createLocationTexts(
+  t,
+  { formatEuroCents, formatNumber },
+  fuelType,
+) {
   const getTitle = ({ type, zoneCode, name }) =>
     type === 'park_zone' && zoneCode ? t('zoneTitle', { zoneCode }) : name;
 
@@ -14,8 +21,14 @@ export function createLocationTexts(t, { formatEuroCents, formatNumber }) {
       fractionDigits: unit === 'litre' ? 3 : 2,
     });
 
+  const getUnit = ({ unit }) =>
+    unit === 'litre' && fuelType === 'cng' ? 'kilogram' : unit;
+
   const formatPrice = ({ price }) =>
-    price && t(`price.${price.unit}`, { amount: formatAmount(price) });
+    price && t(`price.${getUnit(price)}`, { amount: formatAmount(price) });
+
+  const getFuelName = ({ price }) =>
+    price?.unit === 'litre' ? t(`fuels.${fuelType}`) : null;
 
   // Many chargers are named after their address.
   function formatAddress(location) {
@@ -59,6 +72,7 @@ export function createLocationTexts(t, { formatEuroCents, formatNumber }) {
     formatAddress,
     formatAmount,
     formatPrice,
+    getFuelName,
     formatPower,
     formatAvailability,
     getMarkerLabel,

@@ -52,6 +52,19 @@ test('offers a driver no picker', async () => {
   ).toBeNull();
 });
 
+test('offers a freelancer no driver picker', async () => {
+  const api = createFakeApi();
+  api.state.user.role = 'admin';
+  const { user } = await renderApp({ api });
+
+  await openMyPolicy(user);
+
+  expect(api.getRequests('listCompanyUsers')).toHaveLength(1);
+  expect(
+    screen.queryByRole('button', { name: /Showing the policy of/ }),
+  ).toBeNull();
+});
+
 test("shows an admin the chosen driver's policy", async () => {
   const user = await openDriverPicker();
 

@@ -84,6 +84,15 @@ test('shows the receipt as soon as the payment arrives', async () => {
   expect(screen.getByRole('button', { name: 'Done' })).toBeOnTheScreen();
 });
 
+test('Done on the receipt returns to the map', async () => {
+  const { api, user } = await openPayWithCard();
+  await triggerEvent(() => addTransaction(api, { amountCents: 6120 }));
+
+  await pressControl(user, 'button', 'Done');
+
+  expect(screen.getByRole('button', { name: 'Where to?' })).toBeOnTheScreen();
+});
+
 test('shows the reason as soon as a payment is declined', async () => {
   const { api, platform } = await openPayWithCard();
 

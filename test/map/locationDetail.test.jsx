@@ -9,7 +9,7 @@ import {
   createWash,
 } from '../fakeApi/mapFactories';
 import { advanceTime } from '../renderApp';
-import { pressButton } from '../userActions';
+import { pressButton, pressControl } from '../userActions';
 import { getMarker, openLocation, renderMapInUtrecht } from './mapActions';
 
 async function renderDetail(location) {
@@ -173,6 +173,53 @@ test('a maps app that is not installed is reported', async () => {
   await pressButton(user, 'Waze');
 
   expect(screen.getByText(/Waze did not open/)).toBeOnTheScreen();
+});
+
+describe('with a remembered maps app', () => {
+  async function renderWithWaze() {
+    const app = await renderDetail(createFuelStation());
+    await pressButton(app.user, 'Navigate');
+    await pressControl(app.user, 'switch', 'Remember my choice');
+    await pressButton(app.user, 'Waze');
+    app.platform.links.openUrl.mockClear();
+    return app;
+  }
+
+  test('Navigate opens it with one tap', async () => {
+    const { user, platform } = await renderWithWaze();
+
+    await pressButton(user, 'Navigate');
+
+    expect(platform.links.openUrl).toHaveBeenCalledWith(
+      'waze://?ll=52.1,5.1&navigate=yes',
+    );
+  });
+
+  test('Navigate offers the other apps once it is uninstalled', async () => {
+    const { user, platform } = await renderWithWaze();
+    platform.links.openUrl.mockRejectedValue(
+      new Error('No handler for scheme=waze'),
+    );
+
+    await pressButton(user, 'Navigate');
+
+    expect(screen.getByText(/Waze did not open/)).toBeOnTheScreen();
+    expect(screen.getByText('Google Maps')).toBeOnTheScreen();
+  });
+
+  test('Profile makes Navigate ask again', async () => {
+    const { user } = await renderWithWaze();
+    await pressButton(user, 'Back');
+
+    await pressButton(user, 'Profile');
+    await pressButton(user, /Navigation app/);
+    await pressControl(user, 'radio', 'Ask every time');
+    await pressButton(user, 'Back');
+    await openLocation(user, /,/);
+    await pressButton(user, 'Navigate');
+
+    expect(screen.getByText('Navigate with')).toBeOnTheScreen();
+  });
 });
 
 test('Pay with card opens the payment screen', async () => {

@@ -34,8 +34,8 @@ test('the list is ordered by distance from the driver', async () => {
 
   expect(listRowLabels()).toEqual([
     'Unpriced, Fuel station, 110 m',
-    'Expensive, Fuel station, € 2.199/l, 1.1 km',
-    'Cheap, Fuel station, € 1.899/l, 2.2 km',
+    'Expensive, Fuel station, € 2.199/l, 1.1 km, Euro 95 (E10)',
+    'Cheap, Fuel station, € 1.899/l, 2.2 km, Euro 95 (E10)',
   ]);
 });
 
@@ -64,11 +64,26 @@ test('a row shows the power as the connector is labelled', async () => {
   expect(screen.getByText(/3\.7 kW/)).toBeOnTheScreen();
 });
 
+test('a CNG price is per kilogram', async () => {
+  const api = createFakeApi();
+  api.state.locations = [
+    createFuelStation({ fuelPrices: [{ fuel: 'cng', centsPerLitre: 159.9 }] }),
+  ];
+  const { user } = await renderMapInUtrecht({ api });
+  await pressButton(user, 'Filters');
+  await pressControl(user, 'radio', /CNG/);
+  await pressButton(user, 'Done');
+
+  await pressButton(user, '1 place nearby');
+
+  expect(await screen.findByText('€ 1.599/kg')).toBeOnTheScreen();
+});
+
 test('a row opens its location', async () => {
   const { user } = await renderMapInUtrecht({ api: createApiWithStations() });
   await pressButton(user, '3 places nearby');
 
-  await pressButton(user, /^Cheap,.*km$/);
+  await pressButton(user, /^Cheap,.*km,/);
 
   expect(screen.getByRole('heading', { name: 'Cheap' })).toBeOnTheScreen();
 });

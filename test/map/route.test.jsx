@@ -26,7 +26,7 @@ test('the best stops are listed with price and distance along the route', async 
   await planRoute(user);
 
   expect(listRowLabels()).toEqual([
-    'De Lucht, Fuel station, € 1.949/l, Cheapest, After 38 km',
+    'De Lucht, Fuel station, € 1.949/l, Cheapest, After 38 km, Euro 95 (E10)',
     'Velder, Charge point, € 0.62/kWh, 2 of 3 free, After 61 km',
   ]);
 });

@@ -37,7 +37,7 @@ test('shows no price per kWh for a session without energy', async () => {
   await openTransaction({ service: 'charge', amountCents: 35, kwh: 0 });
 
   expect(screen.getByText('kWh')).toBeOnTheScreen();
-  expect(screen.queryByText('avg. per kWh')).not.toBeOnTheScreen();
+  expect(screen.queryByText('Avg. per kWh')).not.toBeOnTheScreen();
 });
 
 test('shows the litres, fuel and pump price of a refuelling', async () => {

@@ -22,7 +22,10 @@ export default function ChargeTokenProgress({ state }) {
       {STEPS.map((step, index) => {
         const isReached = index <= STEPS.indexOf(state);
         return (
-          <View key={step} style={!hasLargeText && styles.inlineStep}>
+          <View
+            key={step}
+            style={hasLargeText ? styles.stackedStep : styles.inlineStep}
+          >
             <View style={[styles.bar, isReached && styles.reachedBar]} />
             <AppText
               variant={isReached ? 'captionStrong' : 'caption'}
@@ -41,10 +44,11 @@ const createStyles = ({ colors }) =>
   StyleSheet.create({
     steps: { gap: 6 },
     inlineSteps: { flexDirection: 'row' },
-    inlineStep: { flex: 1 },
+    inlineStep: { flex: 1, gap: 6 },
+    stackedStep: { flexDirection: 'row', gap: 12 },
     bar: {
-      height: 5,
-      marginBottom: 6,
+      minWidth: 5,
+      minHeight: 5,
       borderRadius: 3,
       backgroundColor: colors.outlineVariant,
     },

@@ -15,11 +15,12 @@ export const HEADER_OVERLAP = 110;
 
 const ASPECT_RATIO = 1.62;
 const MAX_WIDTH = 400;
+const MAX_FONT_SCALE = 1.35;
 
 // The height is a minimum, so that large text makes the card taller.
 function useCardSize() {
-  const window = useWindowDimensions();
-  const width = Math.min(window.width - 2 * SIZE.screenPadding, MAX_WIDTH);
+  const windowWidth = useWindowDimensions().width;
+  const width = Math.min(windowWidth - 2 * SIZE.screenPadding, MAX_WIDTH);
   return { width, minHeight: Math.round(width / ASPECT_RATIO) };
 }
 
@@ -61,7 +62,12 @@ export default function PaymentCard({ card }) {
       </View>
       <View style={styles.brandRow}>
         <Logo size={30} />
-        <AppText variant="heading" color="onHeader" style={styles.brand}>
+        <AppText
+          variant="heading"
+          color="onHeader"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.brand}
+        >
           Ritpas
         </AppText>
         {isBlocked && (
@@ -70,12 +76,18 @@ export default function PaymentCard({ card }) {
       </View>
       <Icon name="contactless-payment" size={34} color="onHeader" />
       <View>
-        <AppText variant="heading" color="onHeader" style={styles.number}>
+        <AppText
+          variant="heading"
+          color="onHeader"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.number}
+        >
           •••• {card.last4 ?? '••••'}
         </AppText>
         <AppText
           variant="captionStrong"
           color="onHeader"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           numberOfLines={1}
           style={styles.holder}
         >
@@ -84,6 +96,7 @@ export default function PaymentCard({ card }) {
         <AppText
           variant="caption"
           color="onHeaderVariant"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           numberOfLines={1}
           style={styles.holder}
         >

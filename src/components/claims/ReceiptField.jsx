@@ -40,12 +40,12 @@ export default function ReceiptField({ control, disabled }) {
   const state = field.value === null || isError ? MISSING : ADDED;
 
   const getButtonProps = source => ({
-    variant: 'text',
+    variant: hasLargeText ? 'tonal' : 'text',
     size: 'small',
     isLoading: activeSource === source,
     disabled,
     onPress: () => captureReceipt(source),
-    style: styles.button,
+    style: !hasLargeText && styles.inlineButton,
   });
 
   return (
@@ -55,7 +55,10 @@ export default function ReceiptField({ control, disabled }) {
         disabled={!uri}
         onPress={() => navigation.navigate('ReceiptViewer', { uri })}
       >
-        <ReceiptThumbnail uri={uri} style={styles.photo} />
+        <ReceiptThumbnail
+          uri={uri}
+          style={[styles.photo, hasLargeText && styles.widePhoto]}
+        />
       </Touchable>
       <View style={!hasLargeText && styles.inlineTexts}>
         <View style={styles.titleRow}>
@@ -71,7 +74,9 @@ export default function ReceiptField({ control, disabled }) {
         <AppText variant="caption" color="onSurfaceVariant">
           {t(state.messageKey)}
         </AppText>
-        <View style={styles.buttons}>
+        <View
+          style={hasLargeText ? styles.stackedButtons : styles.inlineButtons}
+        >
           <Button
             icon="camera-retake-outline"
             label={t(state.cameraKey)}
@@ -92,6 +97,7 @@ const styles = StyleSheet.create({
   card: { gap: 12, padding: 12 },
   inlineCard: { flexDirection: 'row', alignItems: 'center' },
   photo: { width: 84, height: 106 },
+  widePhoto: { width: '100%' },
   inlineTexts: { flex: 1 },
   titleRow: {
     flexDirection: 'row',
@@ -100,11 +106,12 @@ const styles = StyleSheet.create({
     marginBottom: 2,
   },
   title: { flexShrink: 1 },
-  buttons: {
+  stackedButtons: { gap: 8, marginTop: 8 },
+  inlineButtons: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     columnGap: 14,
     marginBottom: -8,
   },
-  button: { paddingHorizontal: 0 },
+  inlineButton: { paddingHorizontal: 0 },
 });

@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SIZE } from '../../config/theme';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -22,6 +23,7 @@ export default function Button({
   icon,
   variant = 'primary',
   size = 'large',
+  isIconOnly = false,
   isLoading = false,
   disabled = false,
   style,
@@ -30,6 +32,8 @@ export default function Button({
   const { colors } = useTheme();
   const { background, content } = VARIANT_COLORS[variant];
   const isSmall = size === 'small';
+  // Large text needs the icon's width.
+  const showsIcon = !useHasLargeText() || isIconOnly;
 
   return (
     <Touchable
@@ -47,17 +51,19 @@ export default function Button({
       {...pressableProps}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {icon && !isLoading && (
+      {icon && showsIcon && !isLoading && (
         <Icon name={icon} size={isSmall ? 18 : 21} color={content} />
       )}
-      <AppText
-        variant={isSmall ? 'bodyStrong' : 'label'}
-        color={content}
-        align="center"
-        style={styles.label}
-      >
-        {label}
-      </AppText>
+      {!isIconOnly && (
+        <AppText
+          variant={isSmall ? 'bodyStrong' : 'label'}
+          color={content}
+          align="center"
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }

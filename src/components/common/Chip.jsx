@@ -7,6 +7,8 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 const CHIP_HEIGHT = 38;
+// The map's sheet stops below a row of floating chips of CHIP_HEIGHT.
+const MAX_FLOATING_FONT_SCALE = 1.35;
 const VERTICAL_HIT_SLOP = (SIZE.touchTarget - CHIP_HEIGHT) / 2;
 
 export default function Chip({
@@ -54,6 +56,7 @@ export default function Chip({
       <AppText
         variant="bodyStrong"
         color={isSelected ? 'onPrimary' : 'onSurface'}
+        maxFontSizeMultiplier={isFloating ? MAX_FLOATING_FONT_SCALE : undefined}
         style={styles.label}
       >
         {label}

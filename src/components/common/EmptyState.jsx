@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import useIsCompactLayout from '../../hooks/useIsCompactLayout';
 import AppText from './AppText';
 import Button from './Button';
@@ -16,14 +17,17 @@ export default function EmptyState({
   children,
 }) {
   const isCompactLayout = useIsCompactLayout();
+  const hasLargeText = useHasLargeText();
 
   return (
-    <View style={[styles.container, style]}>
-      <IconHalo
-        icon={icon}
-        tone={tone}
-        isCompact={isCompact || isCompactLayout}
-      />
+    <View style={[styles.container, hasLargeText && styles.wide, style]}>
+      {!(isCompact && isCompactLayout) && (
+        <IconHalo
+          icon={icon}
+          tone={tone}
+          isCompact={isCompact || isCompactLayout}
+        />
+      )}
       <View style={styles.texts}>
         <AppText role="heading" variant="heading" align="center">
           {title}
@@ -48,5 +52,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 24,
     paddingVertical: 20,
   },
+  wide: { paddingHorizontal: 12 },
   texts: { gap: 6 },
 });

@@ -25,11 +25,12 @@ export default function ListRow({
   ...containerProps
 }) {
   const hasLargeText = useHasLargeText();
+  const showsLeading = !(hasLargeText && trailing);
   const Container = containerProps.onPress ? Touchable : View;
 
   return (
     <Container style={[styles.row, style]} {...containerProps}>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {showsLeading && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
       <View style={[styles.content, !hasLargeText && styles.inlineContent]}>
         <View style={!hasLargeText && styles.inlineTexts}>
           <AppText
@@ -51,7 +52,9 @@ export default function ListRow({
           )}
         </View>
         {Boolean(value || badge) && (
-          <View style={[styles.values, !hasLargeText && styles.inlineValues]}>
+          <View
+            style={hasLargeText ? styles.stackedValues : styles.inlineValues}
+          >
             {Boolean(value) && (
               <AppText variant="bodyStrong" style={valueStyle}>
                 {value}
@@ -79,6 +82,11 @@ const styles = StyleSheet.create({
   content: { flex: 1, columnGap: 8, rowGap: 2 },
   inlineContent: { flexDirection: 'row', alignItems: 'center' },
   inlineTexts: { flex: 1 },
-  values: { alignItems: 'flex-start', gap: 1 },
-  inlineValues: { alignItems: 'flex-end' },
+  inlineValues: { alignItems: 'flex-end', gap: 1 },
+  stackedValues: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+  },
 });

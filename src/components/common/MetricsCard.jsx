@@ -43,6 +43,6 @@ export default function MetricsCard({ metrics, style }) {
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     card: { flexDirection: 'row', paddingVertical: 17 },
-    metric: { flex: 1, paddingHorizontal: 4 },
+    metric: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4 },
     separated: { borderLeftWidth: 1, borderLeftColor: colors.outlineVariant },
   });

@@ -48,7 +48,12 @@ export default function ModalSheet({
           <SheetHandle />
           {title && (
             <View style={styles.titleRow}>
-              <AppText role="heading" variant="heading" style={styles.title}>
+              <AppText
+                role="heading"
+                variant="heading"
+                maxFontSizeMultiplier={1.4}
+                style={styles.title}
+              >
                 {title}
               </AppText>
               <IconButton

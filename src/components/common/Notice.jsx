@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS } from '../../config/theme';
 import useAnnouncement from '../../hooks/useAnnouncement';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -21,11 +22,12 @@ export default function Notice({
 }) {
   const { text, container } = useTheme().tones[tone];
   const isAlert = tone === 'error' || tone === 'warning';
+  const hasLargeText = useHasLargeText();
   useAnnouncement(isAlert ? message : null);
 
   return (
     <View style={[styles.notice, { backgroundColor: container }, style]}>
-      <Icon name={icon} size={20} color={text} />
+      {!hasLargeText && <Icon name={icon} size={20} color={text} />}
       <View style={styles.content}>
         <AppText
           role={isAlert ? 'alert' : undefined}

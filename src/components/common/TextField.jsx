@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import useThemedStyles from '../../hooks/useThemedStyles';
 import AppText from './AppText';
 import FieldFrame from './FieldFrame';
@@ -21,13 +22,14 @@ export default function TextField({
 }) {
   const styles = useThemedStyles(createStyles);
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   useImperativeHandle(ref, () => inputRef.current);
 
   const { value, placeholder, multiline } = inputProps;
   const isLabelRaised = Boolean(
-    isFocused || value || placeholder || prefix || multiline,
+    isFocused || value || placeholder || prefix || multiline || hasLargeText,
   );
   const labelColor = isFocused ? 'primary' : 'onSurfaceVariant';
 
@@ -69,7 +71,9 @@ export default function TextField({
               ref={inputRef}
               aria-label={label}
               maxFontSizeMultiplier={isLarge ? 1.15 : 2}
-              placeholderTextColor={colors.outline}
+              placeholderTextColor={
+                isLarge ? colors.outline : colors.onSurfaceVariant
+              }
               cursorColor={colors.primary}
               onFocus={handleFocus}
               onBlur={handleBlur}

@@ -42,6 +42,7 @@ export default function TopBar({
             role="heading"
             variant="subheading"
             color={color}
+            maxFontSizeMultiplier={1.5}
             numberOfLines={2}
           >
             {title}

@@ -2,16 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { DEFAULT_FUEL_TYPE } from '../../config/map';
 import { SIZE } from '../../config/theme';
 import useBudget from '../../hooks/useBudget';
 import useFormatters from '../../hooks/useFormatters';
-import { selectMapFilters } from '../../store/slices/mapPreferencesSlice';
+import { selectPricedFuelType } from '../../store/slices/mapPreferencesSlice';
 import { describeWeeklyHours } from '../../utils/openingHours';
 import Divider from '../common/Divider';
 import Notice from '../common/Notice';
 import ScreenFooter from '../layout/ScreenFooter';
-import BudgetLeftRow from '../sessions/BudgetLeftRow';
+import BudgetLeftRow from '../common/BudgetLeftRow';
 import DetailTable from './DetailTable';
 import LocationActions from './LocationActions';
 
@@ -20,7 +19,7 @@ export default function CardPaymentPanel({ location, header, navigateButton }) {
   const { t } = useTranslation('map');
   const navigation = useNavigation();
   const { formatEuroCents } = useFormatters();
-  const fuelType = useSelector(selectMapFilters).fuelType ?? DEFAULT_FUEL_TYPE;
+  const fuelType = useSelector(selectPricedFuelType);
   const { id, type, fuelPrices, openingHours, openingState } = location;
   const budget = useBudget(type);
 
@@ -60,7 +59,7 @@ export default function CardPaymentPanel({ location, header, navigateButton }) {
       <ScreenFooter>
         {budget && (
           <BudgetLeftRow
-            label={t(`detail.budgetLeft.${type}`)}
+            label={t(`common:budget.leftByService.${type}`)}
             availableCents={budget.availableCents}
             style={styles.budget}
           />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import useHasLargeText from '../../hooks/useHasLargeText';
 import useMapFilters from '../../hooks/useMapFilters';
 import Button from '../common/Button';
@@ -32,6 +33,7 @@ export default function FilterButton() {
         <Button
           size="small"
           variant={activeCount > 0 ? 'tonal' : 'text'}
+          style={activeCount > 0 && styles.activeButton}
           {...buttonProps}
         />
       )}
@@ -42,3 +44,7 @@ export default function FilterButton() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  activeButton: { marginRight: 8 },
+});

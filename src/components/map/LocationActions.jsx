@@ -1,5 +1,4 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import useHasLargeText from '../../hooks/useHasLargeText';
 import Button from '../common/Button';
 
 const MIN_ICON_WINDOW_WIDTH = 360;
@@ -10,15 +9,14 @@ export default function LocationActions({
   icon,
   ...buttonProps
 }) {
-  const isInline = !useHasLargeText();
   const { width } = useWindowDimensions();
 
   return (
-    <View style={[styles.actions, isInline && styles.inlineActions]}>
+    <View style={styles.actions}>
       {navigateButton}
       <Button
         icon={width >= MIN_ICON_WINDOW_WIDTH ? icon : undefined}
-        style={isInline && styles.inlineButton}
+        style={styles.button}
         {...buttonProps}
       />
     </View>
@@ -26,7 +24,6 @@ export default function LocationActions({
 }
 
 const styles = StyleSheet.create({
-  actions: { gap: 10 },
-  inlineActions: { flexDirection: 'row' },
-  inlineButton: { flex: 1 },
+  actions: { flexDirection: 'row', gap: 10 },
+  button: { flex: 1 },
 });

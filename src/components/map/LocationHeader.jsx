@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useFormatters from '../../hooks/useFormatters';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import useLocationTexts from '../../hooks/useLocationTexts';
 import useNow from '../../hooks/useNow';
 import { getTypeAppearance } from '../../utils/locationAppearance';
@@ -18,6 +19,7 @@ export default function LocationHeader({ location, position }) {
   const { t } = useTranslation('map');
   const { formatDistance } = useFormatters();
   const { formatAddress, formatAmount, getTitle } = useLocationTexts();
+  const isInline = !useHasLargeText();
   const now = useNow(OPENING_STATE_INTERVAL_MS);
   const { type, name, network, operatorName, openingState, price, washType } =
     location;
@@ -31,9 +33,9 @@ export default function LocationHeader({ location, position }) {
 
   return (
     <View style={styles.header}>
-      <View style={styles.titleRow}>
-        <IconTile {...getTypeAppearance(type)} />
-        <View style={styles.texts}>
+      <View style={isInline && styles.titleRow}>
+        {isInline && <IconTile {...getTypeAppearance(type)} />}
+        <View style={isInline && styles.texts}>
           <AppText role="heading" variant="heading">
             {getTitle(location)}
           </AppText>
@@ -45,11 +47,12 @@ export default function LocationHeader({ location, position }) {
           </AppText>
         </View>
         {hasHourlyTariff && price && (
-          <View accessible>
-            <AppText variant="heading" align="right">
-              {formatAmount(price)}
-            </AppText>
-            <AppText variant="caption" color="onSurfaceVariant" align="right">
+          <View
+            accessible
+            style={isInline ? styles.inlineTariff : styles.stackedTariff}
+          >
+            <AppText variant="heading">{formatAmount(price)}</AppText>
+            <AppText variant="caption" color="onSurfaceVariant">
               {t('detail.perHour')}
             </AppText>
           </View>
@@ -88,5 +91,7 @@ const styles = StyleSheet.create({
     gap: 12,
   },
   texts: { flexGrow: 1, flexBasis: 130 },
+  inlineTariff: { alignItems: 'flex-end' },
+  stackedTariff: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

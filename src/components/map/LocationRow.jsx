@@ -5,6 +5,7 @@ import {
   getTypeAppearance,
 } from '../../utils/locationAppearance';
 import { joinTexts } from '../../utils/locationTexts';
+import AppText from '../common/AppText';
 import ListRow from '../common/ListRow';
 import StatusBadge from '../common/StatusBadge';
 
@@ -21,11 +22,13 @@ export default function LocationRow({
     formatAvailability,
     formatPower,
     formatPrice,
+    getFuelName,
     getTitle,
   } = useLocationTexts();
   const { type, network, maxKw, isCheapest } = location;
   const availability = formatAvailability(location);
   const cheapestText = isCheapest && t('route.cheapest');
+  const fuelName = getFuelName(location);
   const summary =
     formatPower(maxKw) ??
     (network === 'none' ? t(`types.${type}`) : t(`networks.${network}`));
@@ -39,14 +42,23 @@ export default function LocationRow({
         />
       );
     }
-    return cheapestText && <StatusBadge label={cheapestText} tone="success" />;
+    if (cheapestText) {
+      return <StatusBadge label={cheapestText} tone="success" />;
+    }
+    return (
+      fuelName && (
+        <AppText variant="caption" color="onSurfaceVariant">
+          {fuelName}
+        </AppText>
+      )
+    );
   };
 
   return (
     <ListRow
       {...getTypeAppearance(type)}
       aria-label={joinTexts(
-        [describeLocation(location), cheapestText, distanceText],
+        [describeLocation(location), cheapestText, distanceText, fuelName],
         ', ',
       )}
       title={getTitle(location)}

@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { SIZE } from '../../config/theme';
 import useErrorMessage from '../../hooks/useErrorMessage';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import StaleNotice from '../common/StaleNotice';
 import ScreenFooter from '../layout/ScreenFooter';
 import ChargingPanel from '../sessions/ChargingPanel';
@@ -27,6 +28,7 @@ const PANELS = {
 export default function LocationSheet({ query, location, position }) {
   const { t } = useTranslation('map');
   const getErrorMessage = useErrorMessage();
+  const hasLargeText = useHasLargeText();
   const header = location && (
     <View style={styles.header}>
       <LocationHeader location={location} position={position} />
@@ -40,7 +42,9 @@ export default function LocationSheet({ query, location, position }) {
       <Panel
         location={location}
         header={header}
-        navigateButton={<NavigateButton destination={location} />}
+        navigateButton={
+          <NavigateButton destination={location} isIconOnly={hasLargeText} />
+        }
       />
     );
   }

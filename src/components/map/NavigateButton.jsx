@@ -1,24 +1,33 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { MAPS_APP_ICONS } from '../../config/map';
 import usePlatform from '../../hooks/usePlatform';
+import {
+  mapsAppChanged,
+  selectMapsApp,
+} from '../../store/slices/mapPreferencesSlice';
 import { buildNavigationUrl, listMapsApps } from '../../utils/navigationUrls';
 import Button from '../common/Button';
+import Divider from '../common/Divider';
 import Icon from '../common/Icon';
 import ListRow from '../common/ListRow';
 import ModalSheet from '../common/ModalSheet';
 import Notice from '../common/Notice';
+import SwitchRow from '../common/SwitchRow';
 
-const MAPS_APP_ICONS = { apple: 'apple', google: 'google-maps', waze: 'waze' };
-
-/** Hands `destination` to the maps app that the driver chooses. */
+/** Hands `destination` to the saved maps app. Without one, or if it does not open, the driver chooses. */
 export default function NavigateButton({
   destination,
   variant = 'tonal',
-  style,
+  ...buttonProps
 }) {
   const { t } = useTranslation('map');
   const { links } = usePlatform();
+  const dispatch = useDispatch();
+  const savedMapsApp = useSelector(selectMapsApp);
+  const [savesChoice, setSavesChoice] = useState(false);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [failedMapsApp, setFailedMapsApp] = useState(null);
 
@@ -27,11 +36,20 @@ export default function NavigateButton({
     setFailedMapsApp(null);
   }
 
-  // openUrl rejects when no installed app handles the URL.
-  const openMapsApp = mapsApp =>
-    links
-      .openUrl(buildNavigationUrl(mapsApp, destination))
-      .then(closeSheet, () => setFailedMapsApp(mapsApp));
+  async function openMapsApp(mapsApp) {
+    try {
+      await links.openUrl(buildNavigationUrl(mapsApp, destination));
+    } catch {
+      // openUrl rejects when no installed app handles the URL.
+      setFailedMapsApp(mapsApp);
+      setIsSheetVisible(true);
+      return;
+    }
+    if (isSheetVisible && savesChoice) {
+      dispatch(mapsAppChanged(mapsApp));
+    }
+    closeSheet();
+  }
 
   return (
     <>
@@ -39,8 +57,10 @@ export default function NavigateButton({
         variant={variant}
         icon="navigation-variant"
         label={t('navigate.action')}
-        onPress={() => setIsSheetVisible(true)}
-        style={style}
+        onPress={() =>
+          savedMapsApp ? openMapsApp(savedMapsApp) : setIsSheetVisible(true)
+        }
+        {...buttonProps}
       />
       <ModalSheet
         isVisible={isSheetVisible}
@@ -55,6 +75,14 @@ export default function NavigateButton({
             })}
           />
         )}
+        <SwitchRow
+          title={t('navigate.remember')}
+          subtitle={t('navigate.rememberHint')}
+          value={savesChoice}
+          onValueChange={setSavesChoice}
+          style={styles.switchRow}
+        />
+        <Divider />
         <View>
           {listMapsApps(Platform.OS).map(mapsApp => (
             <ListRow
@@ -73,5 +101,6 @@ export default function NavigateButton({
 }
 
 const styles = StyleSheet.create({
+  switchRow: { paddingHorizontal: 0, paddingVertical: 0 },
   row: { paddingHorizontal: 0, paddingVertical: 8 },
 });

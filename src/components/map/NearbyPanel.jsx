@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZE } from '../../config/theme';
+import useCurrentUser from '../../hooks/useCurrentUser';
 import useFormatters from '../../hooks/useFormatters';
 import useMapFilters from '../../hooks/useMapFilters';
 import {
@@ -14,6 +15,7 @@ import Touchable from '../common/Touchable';
 import FilterButton from './FilterButton';
 import NearbyList from './NearbyList';
 import SheetMessage from './SheetMessage';
+import { CollapsedSheetSkeleton } from './SheetSkeleton';
 
 const MAX_NEARBY_WIDTH_METERS = 20000;
 
@@ -27,6 +29,7 @@ export default function NearbyPanel({ sheet, bbox, viewport, position }) {
   const { t } = useTranslation('map');
   const { formatNumber } = useFormatters();
   const { allowedTypes, types } = useMapFilters();
+  const { role } = useCurrentUser();
   const isPositionVisible = position !== null && isInBbox(position, bbox);
   const isNearby =
     isPositionVisible && getBboxWidthMeters(bbox) <= MAX_NEARBY_WIDTH_METERS;
@@ -56,7 +59,7 @@ export default function NearbyPanel({ sheet, bbox, viewport, position }) {
         <SheetMessage
           icon="map-marker-off"
           title={t(`nearby.${key}Title`)}
-          message={t(`nearby.${key}Message`)}
+          message={t(`nearby.${key}Message`, { context: role })}
         />
       );
     }
@@ -81,14 +84,18 @@ export default function NearbyPanel({ sheet, bbox, viewport, position }) {
           {isLoading ? (
             <Skeleton width={150} height={18} />
           ) : (
-            <AppText variant="subheading" numberOfLines={2}>
+            <AppText
+              variant="subheading"
+              maxFontSizeMultiplier={1.5}
+              numberOfLines={2}
+            >
               {getTitle()}
             </AppText>
           )}
         </Touchable>
         <FilterButton />
       </View>
-      {sheet.isOpen && renderContent()}
+      {sheet.isOpen ? renderContent() : <CollapsedSheetSkeleton />}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { isRefusal } from '../../api/errors';
 import { SIZE } from '../../config/theme';
 import useErrorMessage from '../../hooks/useErrorMessage';
 import useFormatters from '../../hooks/useFormatters';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Touchable from '../common/Touchable';
@@ -25,6 +26,7 @@ export default function RoutePanel({
   const navigation = useNavigation();
   const { formatDistance, formatDuration } = useFormatters();
   const getErrorMessage = useErrorMessage();
+  const hasLargeText = useHasLargeText();
 
   function renderStatus() {
     if (error && route?.stops.length > 0) {
@@ -97,6 +99,7 @@ export default function RoutePanel({
         <NavigateButton
           variant="primary"
           destination={trip.destination}
+          isIconOnly={hasLargeText}
           style={styles.navigateButton}
         />
       </View>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZE } from '../../config/theme';
 import useFormatters from '../../hooks/useFormatters';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import usePlatform from '../../hooks/usePlatform';
 import AppText from '../common/AppText';
 import Chip from '../common/Chip';
@@ -34,6 +35,7 @@ export default function EndTimePicker({
   const { t } = useTranslation('sessions');
   const { formatDay, formatDuration, formatTime } = useFormatters();
   const { permissions, crashReporter } = usePlatform();
+  const hasLargeText = useHasLargeText();
 
   function selectPreset(presetId, endsAt) {
     // The notification before the end time needs this permission.
@@ -51,7 +53,7 @@ export default function EndTimePicker({
       <View style={styles.titleRow}>
         <AppText color="onSurfaceVariant">{t('endTime.label')}</AppText>
         {value.endsAt && (
-          <View style={styles.stepper}>
+          <View style={[styles.stepper, hasLargeText && styles.wideStepper]}>
             <IconButton
               icon="minus-circle-outline"
               color="primary"
@@ -125,5 +127,11 @@ const styles = StyleSheet.create({
     paddingRight: 4,
   },
   stepper: { flexDirection: 'row', alignItems: 'center' },
+  wideStepper: {
+    width: '100%',
+    justifyContent: 'space-evenly',
+    paddingRight: 12,
+    paddingVertical: 8,
+  },
   presets: { marginTop: -4 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZE } from '../../config/theme';
 import useBackgroundLocation from '../../hooks/useBackgroundLocation';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import useIsOnline from '../../hooks/useIsOnline';
 import usePlatform from '../../hooks/usePlatform';
 import BackgroundLocationDialog from '../account/BackgroundLocationDialog';
@@ -14,6 +15,7 @@ import Icon from '../common/Icon';
 export default function ReminderRow() {
   const { t } = useTranslation('sessions');
   const { permissions } = usePlatform();
+  const hasLargeText = useHasLargeText();
   const isOnline = useIsOnline();
   const { isEnabled, missingPermission, enable } = useBackgroundLocation();
   const [isDisclosureVisible, setIsDisclosureVisible] = useState(false);
@@ -40,7 +42,7 @@ export default function ReminderRow() {
       <AppText
         variant="caption"
         color="onSurfaceVariant"
-        style={styles.message}
+        style={[styles.message, hasLargeText && styles.wideMessage]}
       >
         {getMessage()}
       </AppText>
@@ -76,4 +78,5 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   message: { flexGrow: 1, flexBasis: 110 },
+  wideMessage: { flexBasis: '80%' },
 });

@@ -10,7 +10,7 @@ import { isRunningStatus } from '../../utils/sessionStatus';
 import Card from '../common/Card';
 import ListRow from '../common/ListRow';
 import ValueRow from '../common/ValueRow';
-import BudgetLeftRow from './BudgetLeftRow';
+import BudgetLeftRow from '../common/BudgetLeftRow';
 import LicensePlate from './LicensePlate';
 
 function ChargerRow({ session }) {

@@ -6,7 +6,7 @@ import useIsOnline from '../../hooks/useIsOnline';
 import Divider from '../common/Divider';
 import ScreenFooter from '../layout/ScreenFooter';
 import LocationActions from '../map/LocationActions';
-import BudgetLeftRow from './BudgetLeftRow';
+import BudgetLeftRow from '../common/BudgetLeftRow';
 import StartNotice from './StartNotice';
 
 /** The Location Detail sheet of a session `type`: scrolling options above a pinned Start button. */
@@ -39,7 +39,7 @@ export default function StartPanel({
         <StartNotice type={type} error={error} />
         {budget && !error && isOnline && (
           <BudgetLeftRow
-            label={t(`${type}.budgetLeft`)}
+            label={t(`common:budget.leftByService.${type}`)}
             availableCents={budget.availableCents}
             style={styles.budget}
           />

@@ -34,7 +34,7 @@ export default function ZoneList({ zones }) {
           icon={SERVICE_ICONS.park}
           tone="park"
           title={t('map:zoneTitle', { zoneCode: zone.zoneCode })}
-          subtitle={joinTexts([zone.name, zone.city])}
+          subtitle={joinTexts([zone.name, zone.city], ', ')}
           value={formatPrice(zone.price)}
           badge={
             'distanceMeters' in zone && (

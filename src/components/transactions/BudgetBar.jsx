@@ -4,6 +4,7 @@ import { useTheme } from 'react-native-paper';
 import { Bar } from 'react-native-progress';
 import { SERVICE_ICONS } from '../../config/services';
 import useFormatters from '../../hooks/useFormatters';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import useReducedMotion from '../../hooks/useReducedMotion';
 import { getBudgetUsage } from '../../utils/budgetUsage';
 import AppText from '../common/AppText';
@@ -27,6 +28,7 @@ export default function BudgetBar({ budget, style }) {
   const { colors } = useTheme();
   const { formatEuroCents } = useFormatters();
   const isMotionReduced = useReducedMotion();
+  const hasLargeText = useHasLargeText();
   const { fraction, level } = getBudgetUsage(budget);
 
   const formatAmount = cents =>
@@ -49,7 +51,7 @@ export default function BudgetBar({ budget, style }) {
       aria-valuetext={t(`budgetLevels.${level}`, { spent, limit, remainder })}
       style={[styles.card, style]}
     >
-      <View style={styles.titleRow}>
+      <View style={[styles.titleRow, hasLargeText && styles.largeTitleRow]}>
         <View style={styles.name}>
           <Icon
             name={SERVICE_ICONS[budget.service]}
@@ -92,6 +94,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 4,
   },
+  largeTitleRow: { columnGap: 16 },
   name: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   amounts: { fontWeight: '400' },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import useCanClaim from '../../hooks/useCanClaim';
+import useCurrentUser from '../../hooks/useCurrentUser';
 import AppText from '../common/AppText';
 import Button from '../common/Button';
 import Card from '../common/Card';
@@ -20,6 +21,7 @@ export default function DeclineNotice({ reason }) {
   const { t } = useTranslation('transactions');
   const navigation = useNavigation();
   const canClaim = useCanClaim();
+  const { role } = useCurrentUser();
   const preferredAction = ACTION_BY_REASON[reason];
   const action =
     preferredAction === 'createClaim' && !canClaim
@@ -39,7 +41,7 @@ export default function DeclineNotice({ reason }) {
       </AppText>
       <AppText color="onSurfaceVariant">
         {t(`declineReasons.${reason}.message`)}{' '}
-        {t(`declineActions.${action}.message`)}
+        {t(`declineActions.${action}.message`, { context: role })}
       </AppText>
       <Button
         variant="tonal"

@@ -24,12 +24,12 @@ export default function TransactionDetail({ transaction }) {
       <TransactionFootnote transaction={transaction} />
       {claimId && (
         <>
-          <ReceiptImage claimId={claimId} />
           <Button
             variant="tonal"
             label={t('openClaim')}
             onPress={() => navigation.navigate('ClaimDetail', { claimId })}
           />
+          <ReceiptImage claimId={claimId} />
         </>
       )}
     </>

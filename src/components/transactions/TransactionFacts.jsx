@@ -3,7 +3,7 @@ import useBudget from '../../hooks/useBudget';
 import useFormatters from '../../hooks/useFormatters';
 import Card from '../common/Card';
 import ValueRow from '../common/ValueRow';
-import BudgetLeftRow from '../sessions/BudgetLeftRow';
+import BudgetLeftRow from '../common/BudgetLeftRow';
 import TransactionStatusBadge from './TransactionStatusBadge';
 
 export default function TransactionFacts({ transaction }) {
@@ -49,7 +49,7 @@ export default function TransactionFacts({ transaction }) {
       )}
       {budget?.periodStart === budgetMonth && (
         <BudgetLeftRow
-          label={t(`facts.budgetLeft.${service}`)}
+          label={t(`common:budget.leftByService.${service}`)}
           availableCents={budget.availableCents}
         />
       )}

@@ -14,6 +14,7 @@ import ListRow from '../../components/common/ListRow';
 import OfflineNotice from '../../components/common/OfflineNotice';
 import SectionTitle from '../../components/common/SectionTitle';
 import ScrollScreen from '../../components/layout/ScrollScreen';
+import MapsAppSetting from '../../components/map/MapsAppSetting';
 import useCurrentUser from '../../hooks/useCurrentUser';
 import usePlatform from '../../hooks/usePlatform';
 
@@ -27,7 +28,7 @@ export default function ProfileScreen({ navigation }) {
   return (
     <ScrollScreen header={<ProfileHeader user={user} />}>
       <OfflineNotice message={t('profile.offline')} />
-      <Card>
+      <Card hasDividers>
         <ListRow
           hasChevron
           icon="shield-check-outline"
@@ -35,6 +36,7 @@ export default function ProfileScreen({ navigation }) {
           subtitle={t('profile.policySubtitle')}
           onPress={() => navigation.navigate('MyPolicy')}
         />
+        <MapsAppSetting />
       </Card>
 
       <SectionTitle title={t('profile.language')} />

@@ -19,6 +19,7 @@ import useMapFilters from '../../hooks/useMapFilters';
 import useNewCardPayment from '../../hooks/useNewCardPayment';
 import usePlatform from '../../hooks/usePlatform';
 import useWallet from '../../hooks/useWallet';
+import { showOverTabs } from '../../utils/navigationActions';
 
 export default function PayWithCardScreen({ navigation, route }) {
   const { t } = useTranslation('card');
@@ -40,14 +41,16 @@ export default function PayWithCardScreen({ navigation, route }) {
 
   // `replace` replaces the focused screen, whichever screen calls it.
   useEffect(() => {
-    if (payment && isFocused) {
-      haptics.triggerFeedback(
-        payment.status === 'declined' ? 'error' : 'success',
-      );
-      navigation.replace('TransactionDetail', {
-        transactionId: payment.id,
-        isReceipt: true,
-      });
+    if (!payment || !isFocused) {
+      return;
+    }
+    const params = { transactionId: payment.id, isReceipt: true };
+    if (payment.status === 'declined') {
+      haptics.triggerFeedback('error');
+      navigation.replace('TransactionDetail', params);
+    } else {
+      haptics.triggerFeedback('success');
+      navigation.dispatch(showOverTabs('TransactionDetail', params));
     }
   }, [haptics, isFocused, navigation, payment]);
 

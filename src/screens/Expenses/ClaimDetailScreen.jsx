@@ -6,14 +6,16 @@ import ClaimHero from '../../components/claims/ClaimHero';
 import Button from '../../components/common/Button';
 import QueryState from '../../components/common/QueryState';
 import StaleNotice from '../../components/common/StaleNotice';
+import {
+  AMOUNT_HERO_OVERLAP,
+  AmountHeroSkeleton,
+} from '../../components/layout/AmountHero';
 import NavyHeader from '../../components/layout/NavyHeader';
 import ScrollScreen from '../../components/layout/ScrollScreen';
 import TopBar from '../../components/layout/TopBar';
 import useCanClaim from '../../hooks/useCanClaim';
 import useClaim from '../../hooks/useClaim';
 import { prepareCorrection } from '../../services/claimCorrections';
-
-const CARD_OVERLAP = 44;
 
 export default function ClaimDetailScreen({ navigation, route }) {
   const { t } = useTranslation('claims');
@@ -33,14 +35,20 @@ export default function ClaimDetailScreen({ navigation, route }) {
     }
   }
 
+  const hero = claim ? (
+    <ClaimHero claim={claim} />
+  ) : (
+    !query.isError && <AmountHeroSkeleton />
+  );
+
   return (
     <ScrollScreen
       header={
         <NavyHeader
-          overlap={claim ? CARD_OVERLAP : 0}
-          topBar={<TopBar isOnHeader title={t('detail.title')} />}
+          overlap={hero ? AMOUNT_HERO_OVERLAP : 0}
+          topBar={<TopBar isOnHeader />}
         >
-          {claim && <ClaimHero claim={claim} />}
+          {hero}
         </NavyHeader>
       }
       footer={

@@ -22,6 +22,7 @@ import Screen from '../../components/layout/Screen';
 import ScrollScreen from '../../components/layout/ScrollScreen';
 import { SIZE } from '../../config/theme';
 import useCanClaim from '../../hooks/useCanClaim';
+import useCurrentUser from '../../hooks/useCurrentUser';
 import useReceiptCapture from '../../hooks/useReceiptCapture';
 import useSessionBarInset from '../../hooks/useSessionBarInset';
 import { createDraft } from '../../services/claimDrafts';
@@ -36,6 +37,7 @@ export default function ExpensesScreen({ navigation }) {
   const listRef = useRef(null);
   const bottomInset = useSessionBarInset();
   const canClaim = useCanClaim();
+  const { role } = useCurrentUser();
   const drafts = useSelector(selectDrafts);
   const claimsQuery = useListClaimPagesInfiniteQuery();
   const totalsQuery = useGetClaimTotalsQuery();
@@ -82,7 +84,7 @@ export default function ExpensesScreen({ navigation }) {
             icon="lock-outline"
             tone="neutral"
             title={t('notAllowed.title')}
-            message={t('notAllowed.message')}
+            message={t('notAllowed.message', { context: role })}
           />
         )}
       </ScrollScreen>
@@ -112,7 +114,7 @@ export default function ExpensesScreen({ navigation }) {
               <Notice
                 tone="neutral"
                 icon="lock-outline"
-                message={t('notAllowed.message')}
+                message={t('notAllowed.message', { context: role })}
                 style={styles.belowHeader}
               />
             )}

@@ -12,6 +12,7 @@ import TopBar from '../../components/layout/TopBar';
 import LocationMap from '../../components/map/LocationMap';
 import LocationSheet from '../../components/map/LocationSheet';
 import { RADIUS, SIZE } from '../../config/theme';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import useLiveQueryOptions from '../../hooks/useLiveQueryOptions';
 import useMapFilters from '../../hooks/useMapFilters';
 import usePosition from '../../hooks/usePosition';
@@ -30,6 +31,7 @@ export default function LocationDetailScreen({
   const { t } = useTranslation('map');
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const { position } = usePosition();
   const { activeFilters } = useMapFilters();
   // The filters make the price and availability equal those of the marker.
@@ -49,6 +51,11 @@ export default function LocationDetailScreen({
           icon="map-marker-off"
           title={t('detail.unavailableTitle')}
           message={t('detail.unavailableMessage')}
+          action={{
+            variant: 'tonal',
+            label: t('detail.openMap'),
+            onPress: () => navigation.popTo('Tabs', { screen: 'Map' }),
+          }}
         />
       </ScrollScreen>
     );
@@ -67,7 +74,7 @@ export default function LocationDetailScreen({
           style={styles.backButton}
         />
       </View>
-      <View style={styles.sheet}>
+      <View style={[styles.sheet, !hasLargeText && styles.limitedSheet]}>
         <LocationSheet query={query} location={location} position={position} />
       </View>
     </Screen>
@@ -82,7 +89,6 @@ const createStyles = ({ colors, shadows }) =>
       marginLeft: SIZE.screenPadding,
     },
     sheet: {
-      maxHeight: MAX_SHEET_HEIGHT,
       flexShrink: 1,
       paddingTop: 18,
       borderTopLeftRadius: RADIUS.sheet,
@@ -90,4 +96,5 @@ const createStyles = ({ colors, shadows }) =>
       backgroundColor: colors.surface,
       boxShadow: shadows.sheet,
     },
+    limitedSheet: { maxHeight: MAX_SHEET_HEIGHT },
   });

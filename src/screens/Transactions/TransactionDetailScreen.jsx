@@ -2,16 +2,16 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/common/Button';
 import QueryState from '../../components/common/QueryState';
 import StaleNotice from '../../components/common/StaleNotice';
+import {
+  AMOUNT_HERO_OVERLAP,
+  AmountHeroSkeleton,
+} from '../../components/layout/AmountHero';
 import NavyHeader from '../../components/layout/NavyHeader';
 import ScrollScreen from '../../components/layout/ScrollScreen';
 import TopBar from '../../components/layout/TopBar';
 import TransactionDetail from '../../components/transactions/TransactionDetail';
-import TransactionHero, {
-  TransactionHeroSkeleton,
-} from '../../components/transactions/TransactionHero';
+import TransactionHero from '../../components/transactions/TransactionHero';
 import useTransaction from '../../hooks/useTransaction';
-
-const CARD_OVERLAP = 44;
 
 /** With `isReceipt`, this is the confirmation that follows a session or a card payment. */
 export default function TransactionDetailScreen({ navigation, route }) {
@@ -22,7 +22,7 @@ export default function TransactionDetailScreen({ navigation, route }) {
   const hero = query.currentData ? (
     <TransactionHero transaction={query.currentData} isReceipt={isReceipt} />
   ) : (
-    !query.isError && <TransactionHeroSkeleton />
+    !query.isError && <AmountHeroSkeleton />
   );
 
   return (
@@ -30,7 +30,7 @@ export default function TransactionDetailScreen({ navigation, route }) {
       onRefresh={query.refetch}
       header={
         <NavyHeader
-          overlap={hero ? CARD_OVERLAP : 0}
+          overlap={hero ? AMOUNT_HERO_OVERLAP : 0}
           topBar={
             <TopBar isOnHeader navigationIcon={isReceipt ? 'close' : 'back'} />
           }

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { DEFAULT_FILTERS } from '../../config/map';
+import { DEFAULT_FILTERS, DEFAULT_FUEL_TYPE } from '../../config/map';
 import { getPointKey } from '../../utils/mapGeometry';
 
 const MAX_RECENT_DESTINATION_COUNT = 6;
@@ -11,6 +11,7 @@ const mapPreferencesSlice = createSlice({
     hiddenTypes: [],
     filters: DEFAULT_FILTERS,
     nearbySort: 'distance',
+    mapsApp: null,
     recentDestinations: [],
     isPositionPromptDismissed: false,
   },
@@ -25,6 +26,9 @@ const mapPreferencesSlice = createSlice({
     },
     nearbySortChanged(state, { payload: sort }) {
       state.nearbySort = sort;
+    },
+    mapsAppChanged(state, { payload: mapsApp }) {
+      state.mapsApp = mapsApp;
     },
     destinationChosen(state, { payload: destination }) {
       const otherDestinations = state.recentDestinations.filter(
@@ -48,7 +52,9 @@ const mapPreferencesSlice = createSlice({
   selectors: {
     selectHiddenTypes: state => state.hiddenTypes,
     selectMapFilters: state => state.filters,
+    selectPricedFuelType: state => state.filters.fuelType ?? DEFAULT_FUEL_TYPE,
     selectNearbySort: state => state.nearbySort,
+    selectMapsApp: state => state.mapsApp,
     selectRecentDestinations: state => state.recentDestinations,
     selectIsPositionPromptDismissed: state => state.isPositionPromptDismissed,
   },
@@ -58,6 +64,7 @@ export const {
   locationTypeToggled,
   filtersChanged,
   nearbySortChanged,
+  mapsAppChanged,
   destinationChosen,
   recentDestinationsCleared,
   positionPromptDismissed,
@@ -66,7 +73,9 @@ export const {
 export const {
   selectHiddenTypes,
   selectMapFilters,
+  selectPricedFuelType,
   selectNearbySort,
+  selectMapsApp,
   selectRecentDestinations,
   selectIsPositionPromptDismissed,
 } = mapPreferencesSlice.selectors;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import useFormatters from '../../hooks/useFormatters';
-import AppText from '../common/AppText';
-import ValueRow from '../common/ValueRow';
+import AppText from './AppText';
+import ValueRow from './ValueRow';
 
 export default function BudgetLeftRow({ label, availableCents, style }) {
   const { t } = useTranslation();
