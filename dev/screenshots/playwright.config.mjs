@@ -3,9 +3,8 @@ import { defineConfig } from '@playwright/test';
 import testConfig from '../../playwright.config.mjs';
 import { OUTPUT_DIRECTORY, SCENES_DIRECTORY } from './options.mjs';
 
-const { features, scenePattern, languages, schemes, sizes } = JSON.parse(
-  process.env.SCREENSHOT_OPTIONS,
-);
+const { features, scenePattern, languages, schemes, sizes, fontScale } =
+  JSON.parse(process.env.SCREENSHOT_OPTIONS);
 
 function createProject(language, size) {
   const [width, height] = size.split('x').map(Number);
@@ -20,7 +19,7 @@ export default defineConfig(testConfig, {
   testMatch: features.map(feature => `scenes/${feature}.mjs`),
   grep: new RegExp(scenePattern, 'i'),
   outputDir: path.join(OUTPUT_DIRECTORY, 'failures', features.join('-')),
-  use: { schemes, hasSystemBars: true, deviceScaleFactor: 2 },
+  use: { schemes, fontScale, hasSystemBars: true, deviceScaleFactor: 2 },
   projects: languages.flatMap(language =>
     sizes.map(size => createProject(language, size)),
   ),

@@ -13,6 +13,14 @@ async function waitUntilPainted(page) {
 /** A Playwright test whose `capture(name)` saves the screen in each colour scheme. */
 export const scene = test.extend({
   schemes: [[], { option: true }],
+  fontScale: [1, { option: true }],
+
+  async context({ context, fontScale }, provide) {
+    await context.addInitScript(value => {
+      window.fontScale = value;
+    }, fontScale);
+    await provide(context);
+  },
 
   async capture({ page, schemes }, provide, { file, project }) {
     const feature = path.basename(file, '.mjs');

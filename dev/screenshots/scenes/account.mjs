@@ -98,6 +98,10 @@ scene('profile', async ({ app, backend, page, t, capture }) => {
   await pressButton('common:profile');
   await captureWithText('profile', 'account:profile.privacy');
 
+  await page.getByText(t('map:navigate.setting')).click();
+  await captureWithText('maps-app', 'map:navigate.waze');
+  await pressButton('common:actions.close');
+
   await page.getByRole('switch').click();
   await captureWithText(
     'location-disclosure',

@@ -129,7 +129,7 @@ scene('pay with card', async ({ app, backend, page, t, capture }) => {
   await capture('pay-receipt');
 
   await pressButton(page, t('common:actions.done'));
-  await pressButton(page, t('map:detail.payWithCard'));
+  await openPayWithCard({ page, t, user });
   await capture('pay-budget-exhausted');
 });
 

@@ -7,38 +7,25 @@ import {
   startSession,
 } from '../../../test/e2e/sessionActions.mjs';
 import { expect, scene as baseScene } from '../scene.mjs';
+import {
+  CHARGING_METER,
+  editSessions,
+  getRelativeTime,
+} from '../sessionReplies.mjs';
 
 const scene = baseScene.extend({ user: provideDriver });
 
-const CHARGING_METER = { kwh: 28.4, powerKw: 92, batteryPercent: 64 };
 const FOREST_POSITION = { lat: 52.09, lon: 5.83 };
 const FEES = [
   { type: 'start', amountCents: 35 },
   { type: 'idle', amountCents: 1500, afterMinutes: 45 },
 ];
 
-const getRelativeTime = minuteCount =>
-  new Date(Date.now() + minuteCount * 60_000).toISOString();
-
 const clickButton = (page, name) =>
   page.getByRole('button', { name }).first().click();
 
 const waitForText = (page, text) =>
   expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-
-/** Overrides fields of the sessions of each type. The revision makes the app ignore later pushes. */
-function editSessions(app, changesByType) {
-  const editSession = session => ({
-    ...session,
-    ...changesByType[session.type],
-    revision: Number.MAX_SAFE_INTEGER,
-  });
-  return app.editReplies(/^\/sessions/, body =>
-    body.items
-      ? { ...body, items: body.items.map(editSession) }
-      : editSession(body),
-  );
-}
 
 scene('charging panel', async ({ app, capture, page, t, user }) => {
   await app.editReplies(/^\/locations\/[\w-]{36}$/, location => ({
@@ -50,7 +37,7 @@ scene('charging panel', async ({ app, capture, page, t, user }) => {
   }));
   await app.open({ user });
   await openLocation(page, await findCharger(user));
-  await waitForText(page, t('sessions:charge.budgetLeft'));
+  await waitForText(page, t('common:budget.leftByService.charge'));
   await capture('charging-panel');
 
   await page.getByRole('radio', { name: 'Type 2' }).first().click();
