@@ -65,6 +65,19 @@ test('says that the budget is used up instead of how to pay', async () => {
   expect(screen.queryByText(WAITING_TEXT)).not.toBeOnTheScreen();
 });
 
+test.each([
+  ['driver', /Ask your admin/],
+  ['admin', /in the admin portal/],
+])('tells the role %s how to get more budget', async (role, expectedText) => {
+  const api = createFakeApi();
+  api.state.user.role = role;
+  api.state.budgets[0].spentCents = 40000;
+
+  await openPayWithCard({ api });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 test('lets the driver unblock the card and go on', async () => {
   const api = createFakeApi();
   api.state.card.status = 'blocked';

@@ -39,11 +39,15 @@ export default function ActivateTokenSheet({ isVisible, onDismiss }) {
       onDismiss={onDismiss}
       title={t('activation.title')}
       footer={
-        <SubmitButton
-          label={t('activation.submit')}
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
+        <>
+          {' '}
+          <WriteNotice error={error} />
+          <SubmitButton
+            label={t('activation.submit')}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       <AppText color="onSurfaceVariant">{t('activation.description')}</AppText>
@@ -59,7 +63,6 @@ export default function ActivateTokenSheet({ isVisible, onDismiss }) {
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-      <WriteNotice error={error} />
     </ModalSheet>
   );
 }

@@ -48,7 +48,6 @@ export default function ClaimDetails({ claim }) {
           <ValueRow label={t('detail.note')} value={claim.note} />
         )}
       </Card>
-      <ReceiptPreview query={receiptQuery} />
       {claim.status === 'submitted' && (
         <AppText
           variant="caption"
@@ -59,6 +58,7 @@ export default function ClaimDetails({ claim }) {
           {t('detail.awaitingApproval')}
         </AppText>
       )}
+      <ReceiptPreview query={receiptQuery} />
     </>
   );
 }

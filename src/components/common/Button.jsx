@@ -70,6 +70,7 @@ export default function Button({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     minHeight: SIZE.button,
     flexDirection: 'row',
     alignItems: 'center',

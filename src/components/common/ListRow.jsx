@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SIZE } from '../../config/theme';
 import useHasLargeText from '../../hooks/useHasLargeText';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
+
+const NARROW_WINDOW_WIDTH = 360;
 
 /** `leading`, `badge` and `trailing` are elements. The badge sits under `value`. */
 export default function ListRow({
@@ -25,7 +27,8 @@ export default function ListRow({
   ...containerProps
 }) {
   const hasLargeText = useHasLargeText();
-  const showsLeading = !(hasLargeText && trailing);
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const showsLeading = !hasLargeText || !(trailing || isNarrow);
   const Container = containerProps.onPress ? Touchable : View;
 
   return (

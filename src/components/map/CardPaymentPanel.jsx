@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { SIZE } from '../../config/theme';
 import useBudget from '../../hooks/useBudget';
 import useFormatters from '../../hooks/useFormatters';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import { selectPricedFuelType } from '../../store/slices/mapPreferencesSlice';
 import { describeWeeklyHours } from '../../utils/openingHours';
 import Divider from '../common/Divider';
@@ -22,6 +23,7 @@ export default function CardPaymentPanel({ location, header, navigateButton }) {
   const fuelType = useSelector(selectPricedFuelType);
   const { id, type, fuelPrices, openingHours, openingState } = location;
   const budget = useBudget(type);
+  const hasLargeText = useHasLargeText();
 
   const priceRows = fuelPrices.map(({ fuel, centsPerLitre }) => ({
     label: t(`fuels.${fuel}`),
@@ -29,6 +31,14 @@ export default function CardPaymentPanel({ location, header, navigateButton }) {
     isHighlighted: fuel === fuelType,
   }));
   const hasWeeklyHours = openingHours?.length > 0 && !openingState.isAlwaysOpen;
+
+  const budgetRow = budget && (
+    <BudgetLeftRow
+      label={t(`common:budget.leftByService.${type}`)}
+      availableCents={budget.availableCents}
+      style={styles.budget}
+    />
+  );
 
   return (
     <>
@@ -54,16 +64,11 @@ export default function CardPaymentPanel({ location, header, navigateButton }) {
             )}
           />
         )}
+        {hasLargeText && budgetRow}
       </ScrollView>
       <Divider />
       <ScreenFooter>
-        {budget && (
-          <BudgetLeftRow
-            label={t(`common:budget.leftByService.${type}`)}
-            availableCents={budget.availableCents}
-            style={styles.budget}
-          />
-        )}
+        {!hasLargeText && budgetRow}
         <LocationActions
           navigateButton={navigateButton}
           icon="contactless-payment"

@@ -48,6 +48,7 @@ export default function MapSearchBar({ trip }) {
         <AppText
           variant={trip ? 'label' : 'input'}
           color={trip ? 'onSurface' : 'onSurfaceVariant'}
+          maxFontSizeMultiplier={1.4}
           numberOfLines={1}
           style={styles.text}
         >

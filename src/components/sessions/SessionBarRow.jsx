@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SERVICE_ICONS } from '../../config/services';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import useIsOnline from '../../hooks/useIsOnline';
 import { SESSION_BAR_ROW_HEIGHT } from '../../hooks/useSessionBarInset';
 import useSessionStatus from '../../hooks/useSessionStatus';
@@ -19,6 +20,7 @@ export default function SessionBarRow({ session, hasDivider }) {
   const styles = useThemedStyles(createStyles);
   const { colors } = useTheme();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const isOnline = useIsOnline();
   const status = useSessionStatus(session);
   const { stopSession, isStopping } = useStopSession(session.id);
@@ -45,11 +47,13 @@ export default function SessionBarRow({ session, hasDivider }) {
         onPress={openSession}
         style={styles.summary}
       >
-        <Icon
-          name={hasFailed ? 'alert' : SERVICE_ICONS[session.type]}
-          size={24}
-          color={hasFailed ? 'onSolid' : 'accent'}
-        />
+        {!hasLargeText && (
+          <Icon
+            name={hasFailed ? 'alert' : SERVICE_ICONS[session.type]}
+            size={24}
+            color={hasFailed ? 'onSolid' : 'accent'}
+          />
+        )}
         <SessionBarTexts session={session} status={status} />
         {hasFailed && <Icon name="chevron-right" size={26} color="onSolid" />}
         {!hasFailed && status !== 'active' && (

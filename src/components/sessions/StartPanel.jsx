@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SIZE } from '../../config/theme';
 import useBudget from '../../hooks/useBudget';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import useIsOnline from '../../hooks/useIsOnline';
 import Divider from '../common/Divider';
 import ScreenFooter from '../layout/ScreenFooter';
@@ -22,7 +23,16 @@ export default function StartPanel({
 }) {
   const { t } = useTranslation('sessions');
   const budget = useBudget(type);
+  const hasLargeText = useHasLargeText();
   const isOnline = useIsOnline();
+
+  const budgetRow = budget && !error && isOnline && (
+    <BudgetLeftRow
+      label={t(`common:budget.leftByService.${type}`)}
+      availableCents={budget.availableCents}
+      style={!hasLargeText && styles.budget}
+    />
+  );
 
   return (
     <>
@@ -33,17 +43,12 @@ export default function StartPanel({
       >
         <View style={styles.header}>{header}</View>
         {children}
+        {hasLargeText && budgetRow}
       </ScrollView>
       <Divider />
       <ScreenFooter>
         <StartNotice type={type} error={error} />
-        {budget && !error && isOnline && (
-          <BudgetLeftRow
-            label={t(`common:budget.leftByService.${type}`)}
-            availableCents={budget.availableCents}
-            style={styles.budget}
-          />
-        )}
+        {!hasLargeText && budgetRow}
         <LocationActions
           navigateButton={navigateButton}
           label={t(`${type}.start`)}

@@ -138,6 +138,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: 5,
+    marginBottom: -10,
   },
   language: { alignSelf: 'center', marginTop: 'auto', paddingHorizontal: 16 },
 });

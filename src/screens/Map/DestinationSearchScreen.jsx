@@ -83,7 +83,7 @@ export default function DestinationSearchScreen({
         placeholderTextColor={colors.onSurfaceVariant}
         value={text}
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.5}
         autoCorrect={false}
         enterKeyHint="search"
         submitBehavior="submit"
