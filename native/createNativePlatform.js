@@ -22,6 +22,7 @@ export function createNativePlatform({ apiUrl, sentryDsn }) {
 
   return {
     config,
+    hasNativeAnimationDriver: true,
     httpAdapter: 'xhr',
     createSocket: io,
     getDeviceLanguage,

@@ -1,10 +1,12 @@
 import { useEffect, useRef, useState } from 'react';
 import { Animated, PanResponder } from 'react-native';
+import usePlatform from './usePlatform';
 
 const DISMISS_DISTANCE = 80;
 
 /** Returns the handlers of a sheet's drag area and the downward offset that follows the finger. */
 export default function useDragToDismiss(onDismiss) {
+  const { hasNativeAnimationDriver } = usePlatform();
   const onDismissRef = useRef(onDismiss);
   useEffect(() => {
     onDismissRef.current = onDismiss;
@@ -16,7 +18,7 @@ export default function useDragToDismiss(onDismiss) {
       Animated.spring(dragOffset, {
         toValue: 0,
         overshootClamping: true,
-        useNativeDriver: true,
+        useNativeDriver: hasNativeAnimationDriver,
       }).start();
     const { panHandlers } = PanResponder.create({
       onStartShouldSetPanResponder: () => true,

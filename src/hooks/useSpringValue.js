@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Animated } from 'react-native';
+import usePlatform from './usePlatform';
 import useReducedMotion from './useReducedMotion';
 
 /** Returns an Animated.Value that springs to `toValue`, or jumps to it under reduced motion. */
@@ -7,6 +8,7 @@ export default function useSpringValue(
   toValue,
   { initialValue = toValue, overshootClamping = false } = {},
 ) {
+  const { hasNativeAnimationDriver } = usePlatform();
   const isMotionReduced = useReducedMotion();
   const [value] = useState(() => new Animated.Value(initialValue));
 
@@ -20,11 +22,17 @@ export default function useSpringValue(
       overshootClamping,
       stiffness: 260,
       damping: 25,
-      useNativeDriver: true,
+      useNativeDriver: hasNativeAnimationDriver,
     });
     animation.start();
     return () => animation.stop();
-  }, [value, toValue, overshootClamping, isMotionReduced]);
+  }, [
+    value,
+    toValue,
+    overshootClamping,
+    isMotionReduced,
+    hasNativeAnimationDriver,
+  ]);
 
   return value;
 }

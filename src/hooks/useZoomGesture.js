@@ -6,6 +6,7 @@ import {
   INITIAL_TRANSFORM,
   scaleTransform,
 } from '../utils/zoom';
+import usePlatform from './usePlatform';
 import useReducedMotion from './useReducedMotion';
 
 const DOUBLE_TAP_SCALE = 3;
@@ -13,7 +14,7 @@ const ANIMATION_DURATION_MS = 200;
 const VIEWPORT_CENTER = { x: 0, y: 0 };
 
 /** Holds the transform outside React state, so that a gesture causes no render. */
-function createZoomController() {
+function createZoomController(hasNativeAnimationDriver) {
   const values = {
     scale: new Animated.Value(1),
     x: new Animated.Value(0),
@@ -38,7 +39,7 @@ function createZoomController() {
         Animated.timing(values[name], {
           toValue,
           duration: ANIMATION_DURATION_MS,
-          useNativeDriver: true,
+          useNativeDriver: hasNativeAnimationDriver,
         }).start();
       } else {
         values[name].setValue(toValue);
@@ -99,7 +100,10 @@ function createZoomController() {
 
 /** Pinch, pan and double tap for the image at `uri`, which is fitted inside its viewport. */
 export default function useZoomGesture(uri) {
-  const [{ updateState, ...controller }] = useState(createZoomController);
+  const { hasNativeAnimationDriver } = usePlatform();
+  const [{ updateState, ...controller }] = useState(() =>
+    createZoomController(hasNativeAnimationDriver),
+  );
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {

@@ -114,6 +114,7 @@ export function createFakePlatform() {
         <Pressable role="button" aria-label="Add to wallet" onPress={onPress} />
       ),
     },
+    hasNativeAnimationDriver: true,
     haptics: { triggerFeedback: jest.fn() },
     // A reported error fails the test, unless the test replaces this implementation.
     crashReporter: {

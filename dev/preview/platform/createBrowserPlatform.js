@@ -34,6 +34,7 @@ export function createBrowserPlatform() {
     notifications,
     links,
     wallet,
+    hasNativeAnimationDriver: false,
     haptics: { triggerFeedback: () => {} },
     crashReporter: {
       initialize: () => {},

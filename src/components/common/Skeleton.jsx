@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Animated, Easing } from 'react-native';
 import { useTheme } from 'react-native-paper';
+import usePlatform from '../../hooks/usePlatform';
 import useReducedMotion from '../../hooks/useReducedMotion';
 
 const PULSE_DURATION_MS = 1400;
@@ -13,6 +14,7 @@ export default function Skeleton({
   style,
 }) {
   const { colors } = useTheme();
+  const { hasNativeAnimationDriver } = usePlatform();
   const isMotionReduced = useReducedMotion();
   const [progress] = useState(() => new Animated.Value(0));
 
@@ -25,12 +27,12 @@ export default function Skeleton({
         toValue: 1,
         duration: PULSE_DURATION_MS,
         easing: Easing.linear,
-        useNativeDriver: true,
+        useNativeDriver: hasNativeAnimationDriver,
       }),
     );
     pulse.start();
     return () => pulse.stop();
-  }, [progress, isMotionReduced]);
+  }, [progress, isMotionReduced, hasNativeAnimationDriver]);
 
   const opacity = progress.interpolate({
     inputRange: [0, 0.5, 1],

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { Circle } from 'react-native-svg';
+import usePlatform from '../../hooks/usePlatform';
 import useReducedMotion from '../../hooks/useReducedMotion';
 
 const STROKE_WIDTH = 14;
@@ -10,6 +11,7 @@ const ROTATION_DURATION_MS = 1400;
 
 /** Returns an angle that rests at 12 o'clock and turns while `isRotating`. */
 function useRotation(isRotating) {
+  const { hasNativeAnimationDriver } = usePlatform();
   const [turnCount] = useState(() => new Animated.Value(0));
 
   useEffect(() => {
@@ -21,7 +23,7 @@ function useRotation(isRotating) {
         toValue: 1,
         duration: ROTATION_DURATION_MS,
         easing: Easing.linear,
-        useNativeDriver: true,
+        useNativeDriver: hasNativeAnimationDriver,
       }),
     );
     animation.start();
@@ -29,7 +31,7 @@ function useRotation(isRotating) {
       animation.stop();
       turnCount.setValue(0);
     };
-  }, [isRotating, turnCount]);
+  }, [isRotating, turnCount, hasNativeAnimationDriver]);
 
   return turnCount.interpolate({
     inputRange: [0, 1],

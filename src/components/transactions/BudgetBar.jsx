@@ -5,6 +5,7 @@ import { Bar } from 'react-native-progress';
 import { SERVICE_ICONS } from '../../config/services';
 import useFormatters from '../../hooks/useFormatters';
 import useHasLargeText from '../../hooks/useHasLargeText';
+import usePlatform from '../../hooks/usePlatform';
 import useReducedMotion from '../../hooks/useReducedMotion';
 import { getBudgetUsage } from '../../utils/budgetUsage';
 import AppText from '../common/AppText';
@@ -27,6 +28,7 @@ export default function BudgetBar({ budget, style }) {
   const { t } = useTranslation('transactions');
   const { colors } = useTheme();
   const { formatEuroCents } = useFormatters();
+  const { hasNativeAnimationDriver } = usePlatform();
   const isMotionReduced = useReducedMotion();
   const hasLargeText = useHasLargeText();
   const { fraction, level } = getBudgetUsage(budget);
@@ -75,7 +77,7 @@ export default function BudgetBar({ budget, style }) {
         color={colors[LEVEL_COLORS[level].bar]}
         unfilledColor={colors.headerTrack}
         animated={!isMotionReduced}
-        useNativeDriver
+        useNativeDriver={hasNativeAnimationDriver}
       />
       <AppText variant="badge" color="onHeaderVariant" style={styles.amounts}>
         {spent} / {limit}

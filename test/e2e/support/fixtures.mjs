@@ -7,7 +7,6 @@ import { loadTranslations } from './translations.mjs';
 const BROWSER_MESSAGE_PATTERNS = [
   /^Failed to load resource/,
   /^WebSocket connection to/,
-  /`useNativeDriver` is not supported/,
 ];
 
 function isAppProblem(message) {
