@@ -105,7 +105,7 @@ def build_transaction(
         amount_cents=amount_cents,
         occurred_at=occurred_at,
         location_id=location.id if is_session else None,
-        merchant_name=location.name,
+        merchant_name=location.merchant_name,
         address=location.address,
         city=location.city,
         country_code=location.country_code,

@@ -110,6 +110,10 @@ class Location(Versioned, Base):
     def is_visible(self) -> bool:
         return self.filter_mask != 0
 
+    @property
+    def merchant_name(self) -> str:
+        return f"Zone {self.zone_code}" if self.zone_code else self.name
+
 
 class Evse(Versioned, Base):
     """A charge point. It serves one car at a time, whatever its number of connectors."""

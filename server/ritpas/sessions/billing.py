@@ -44,9 +44,7 @@ def build_transaction(session: MobilitySession) -> Transaction:
     )
     if location := session.location:
         transaction.location_id = location.id
-        transaction.merchant_name = (
-            f"Zone {location.zone_code}" if location.zone_code else location.name
-        )
+        transaction.merchant_name = location.merchant_name
         transaction.address = location.address
         transaction.city = location.city
         transaction.country_code = location.country_code
