@@ -6,7 +6,7 @@ from ritpas.core.database import atomic, db
 from ritpas.locations.geometry import GRID_LEVEL
 
 MIN_CELL_LEVEL = 2
-MAX_PRECOMPUTED_LEVEL = 16
+MAX_PRECOMPUTED_LEVEL = 17
 
 # Yields the changes as cells of GRID_LEVEL, so that every level is derived in the same way.
 TAKE_CHANGES_SQL = f"""

@@ -1,7 +1,7 @@
 """Loads tariffs, and selects the one that applies to a connector."""
 
 from collections.abc import Collection, Iterable
-from functools import lru_cache
+from functools import cache, lru_cache
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -11,6 +11,7 @@ from ritpas.core.clock import get_current_time
 from ritpas.core.database import db
 from ritpas.locations.models import Connector, Tariff
 from ritpas.locations.ocpi_schemas import OcpiTariff
+from ritpas.locations.schemas import Price
 from ritpas.locations.tariff_evaluation import ConnectorTariff, Pricing
 from ritpas.operators.models import Operator
 
@@ -40,6 +41,8 @@ class TariffLookup:
             tariff = parse_tariff(document_json)
             if (tariff.start_date_time or now) <= now <= (tariff.end_date_time or now):
                 self._tariff_and_vat_by_id[tariff_id] = (tariff, vat_percent)
+        # The markers of one reply share a few combinations of tariff and power.
+        self.find_energy_price = cache(self._compute_energy_price)
 
     def find_tariff(
         self, tariff_ids: Iterable[str], time_zone: str, kw: float | None, amperage: float | None
@@ -51,6 +54,14 @@ class TariffLookup:
         tariff, vat_percent = min(candidates, key=lambda candidate: candidate[0].type != "REGULAR")
         local_time = self._now.astimezone(ZoneInfo(time_zone))
         return ConnectorTariff(tariff, vat_percent, local_time, kw, amperage)
+
+    def _compute_energy_price(
+        self, tariff_ids: tuple[str, ...], time_zone: str, kw: float | None, amperage: float | None
+    ) -> Price | None:
+        match = self.find_tariff(tariff_ids, time_zone, kw, amperage)
+        if match is None or (cents := match.get_cents_per_kwh()) is None:
+            return None
+        return Price(cents=cents, currency=match.tariff.currency, unit="kwh")
 
     def get_pricing(self, connector: Connector) -> Pricing:
         time_zone = connector.evse.location.time_zone

@@ -17,14 +17,13 @@ SummaryRow = LocationRow | Location
 def find_lowest_energy_price(
     connectors: list[ConnectorSummary], time_zone: str, tariffs: TariffLookup
 ) -> Price | None:
-    prices = []
-    for tariff_ids, kw, amperage in {
-        (tuple(item["tariff_ids"]), item["kw"], item["amperage"]) for item in connectors
-    }:
-        match = tariffs.find_tariff(tariff_ids, time_zone, kw, amperage)
-        if match and (cents := match.get_cents_per_kwh()) is not None:
-            prices.append(Price(cents=cents, currency=match.tariff.currency, unit="kwh"))
-    return min(prices, key=lambda price: price.cents, default=None)
+    prices = (
+        tariffs.find_energy_price(
+            tuple(item["tariff_ids"]), time_zone, item["kw"], item["amperage"]
+        )
+        for item in connectors
+    )
+    return min(filter(None, prices), key=lambda price: price.cents, default=None)
 
 
 def find_imported_price(row: SummaryRow, fuel_type: FuelType | None) -> Price | None:

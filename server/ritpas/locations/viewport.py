@@ -31,6 +31,8 @@ MAX_CELL_LEVEL = 19
 # From this level on (cells of 6 km), a cell with few locations shows them as markers.
 MIN_EXPANSION_LEVEL = 12
 MAX_EXPANDED_LOCATION_COUNT = 4
+# From this level on (cells of 190 m), any number of locations at one coordinate are markers.
+MIN_SHARED_COORDINATE_LEVEL = 17
 COORDINATE_DECIMALS = 6
 
 
@@ -117,6 +119,15 @@ def is_expandable(cell: Cell, level: int) -> bool:
     return cell.location_count <= max_count or cell.has_one_coordinate or level == MAX_CELL_LEVEL
 
 
+def may_have_one_coordinate(cell: Cell, level: int) -> bool:
+    """The sum of n equal coordinates is a multiple of n. Only the live rows can confirm it."""
+    return (
+        level >= MIN_SHARED_COORDINATE_LEVEL
+        and cell.grid_x_sum % cell.location_count == 0
+        and cell.grid_y_sum % cell.location_count == 0
+    )
+
+
 def list_live_cells(cell_ranges: list[CellRange], location_filter: LocationFilter) -> list[Cell]:
     """Group the rows of the locations table. All ranges have the same level."""
     if not cell_ranges:
@@ -145,7 +156,8 @@ def list_cells(cell_range: CellRange, location_filter: LocationFilter) -> list[C
     }
     cells, live_ranges = [], []
     for cell in map(Cell._make, db.session.execute(SELECT_PRECOMPUTED_CELLS, parameters)):
-        if cell.location_count > 1 and is_expandable(cell, level):
+        may_expand = is_expandable(cell, level) or may_have_one_coordinate(cell, level)
+        if cell.location_count > 1 and may_expand:
             live_ranges.append(CellRange(level, cell.x, cell.y, cell.x, cell.y))
         else:
             cells.append(cell)
