@@ -54,7 +54,7 @@ export default function useBackgroundLocation() {
     );
   }
 
-  async function enable() {
+  async function enableBackgroundLocation() {
     await requestPermissions();
     await updateUser({ bgLocation: true });
   }
@@ -63,7 +63,7 @@ export default function useBackgroundLocation() {
     isEnabled: bgLocation,
     missingPermission,
     requestPermissions,
-    enable,
-    disable: () => updateUser({ bgLocation: false }),
+    enableBackgroundLocation,
+    disableBackgroundLocation: () => updateUser({ bgLocation: false }),
   };
 }

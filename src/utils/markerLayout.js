@@ -98,25 +98,25 @@ export function layOutMarkers({ locations, clusters, route, degreesPerPoint }) {
   const pins =
     route?.coordinates.slice(-1).map(([lon, lat]) => ({ lat, lon })) ?? [];
 
-  const placedMarkers = [];
+  const positionedMarkers = [];
   for (const marker of prioritizedMarkers) {
     const overlappedMarker = [
-      ...placedMarkers.filter(({ variant }) => variant === 'full'),
+      ...positionedMarkers.filter(({ variant }) => variant === 'full'),
       ...pins,
     ].find(other => areOverlapping(other, marker, degreesPerPoint));
     if (route && !isOnRoute(marker, route)) {
-      placedMarkers.push({ ...marker, variant: 'dimmed' });
+      positionedMarkers.push({ ...marker, variant: 'dimmed' });
     } else if (
       overlappedMarker &&
       [overlappedMarker, marker].every(isCluster)
     ) {
       overlappedMarker.locationCount += marker.locationCount;
     } else {
-      placedMarkers.push({
+      positionedMarkers.push({
         ...marker,
         variant: overlappedMarker ? 'compact' : 'full',
       });
     }
   }
-  return placedMarkers;
+  return positionedMarkers;
 }

@@ -28,7 +28,7 @@ test('switches the language before the server replies', async () => {
 
 test('restores the language and says why when saving it fails', async () => {
   const { api, user } = await renderProfile();
-  api.refuse('updateMe', { status: 500, code: 'internal_error' });
+  api.refuseOperation('updateMe', { status: 500, code: 'internal_error' });
 
   await user.press(screen.getByRole('radio', { name: 'Nederlands' }));
 

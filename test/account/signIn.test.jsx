@@ -52,7 +52,7 @@ test('shows each validation error beside its field and sends nothing', async () 
 
 test('says when to retry after too many attempts', async () => {
   const { api, user } = await renderApp({ isSignedIn: false });
-  api.refuse('signIn', {
+  api.refuseOperation('signIn', {
     status: 429,
     code: 'rate_limited',
     retryAfterSeconds: 541,

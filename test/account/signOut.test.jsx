@@ -235,7 +235,10 @@ describe('deleting the account', () => {
 
   test('erases nothing when the server fails', async () => {
     const { api, platform, user } = await renderWithDraft();
-    api.refuse('deleteAccount', { status: 500, code: 'internal_error' });
+    api.refuseOperation('deleteAccount', {
+      status: 500,
+      code: 'internal_error',
+    });
     await openProfileDialog(user, 'Delete account');
 
     await pressButton(user, 'Delete permanently');

@@ -62,7 +62,10 @@ test('a lost refresh reply does not sign the user out', async () => {
 test('a server error during the refresh does not sign the user out', async () => {
   const { api, onSignInExpired, requestUser } =
     await createClientWithExpiredToken();
-  api.refuse('refreshTokens', { status: 503, code: 'service_unavailable' });
+  api.refuseOperation('refreshTokens', {
+    status: 503,
+    code: 'service_unavailable',
+  });
 
   await expect(requestUser()).rejects.toMatchObject({ status: 503 });
 

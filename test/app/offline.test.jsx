@@ -89,7 +89,10 @@ test('the server is not probed in the background', async () => {
 
 test('cached data that the server now refuses is not shown', async () => {
   const { api, user, restartApp } = await renderWithCachedPolicy();
-  api.refuse('listBudgets', { status: 403, code: 'company_not_linked' });
+  api.refuseOperation('listBudgets', {
+    status: 403,
+    code: 'company_not_linked',
+  });
 
   await restartApp();
   await openMyPolicy(user);

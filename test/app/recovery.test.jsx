@@ -93,7 +93,7 @@ describe('an unreadable keychain', () => {
 
 test('offers a retry when the account cannot be loaded', async () => {
   const api = createFakeApi();
-  const stopRefusing = api.refuse('getMe', {
+  const stopRefusing = api.refuseOperation('getMe', {
     status: 500,
     code: 'internal_error',
   });

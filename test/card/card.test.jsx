@@ -52,7 +52,7 @@ test('shows a confirmed block without waiting for the refetch', async () => {
 
 test('does not show the card as blocked when blocking fails', async () => {
   const { api, user } = await renderCardTab();
-  api.refuse('blockCard', { status: 500, code: 'internal_error' });
+  api.refuseOperation('blockCard', { status: 500, code: 'internal_error' });
 
   await pressControl(user, 'switch', 'Block card');
 

@@ -117,7 +117,7 @@ describe('request', () => {
 
   test('keeps the address and shows the reason of a refusal', async () => {
     const { api, user } = await openHomeAddressForm(HOME_ADDRESS);
-    api.refuse('requestChargeToken', {
+    api.refuseOperation('requestChargeToken', {
       status: 422,
       code: 'charge_token_already_requested',
     });

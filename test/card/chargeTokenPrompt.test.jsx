@@ -74,7 +74,7 @@ test('does not count as shown while the app is in the background', async () => {
 
 test('does not return when storing that it was shown failed at first', async () => {
   const { api, user, restartApp } = await renderWithoutToken(['fuel']);
-  const stopRefusing = api.refuse('markChargeTokenPromptShown', {
+  const stopRefusing = api.refuseOperation('markChargeTokenPromptShown', {
     status: 500,
     code: 'internal_error',
   });
@@ -106,7 +106,7 @@ test('does not return after Later', async () => {
 
 test('stays open with the reason when the request fails', async () => {
   const { api, user } = await renderWithoutToken(['charge']);
-  api.refuse('requestChargeToken', {
+  api.refuseOperation('requestChargeToken', {
     status: 403,
     code: 'service_not_allowed',
   });

@@ -60,7 +60,7 @@ test.each([
 
 test("shows the server's reason when provisioning fails", async () => {
   const { api, user } = await renderApp({ tab: 'Card' });
-  api.refuse('provisionWallet', {
+  api.refuseOperation('provisionWallet', {
     status: 503,
     code: 'card_issuer_unavailable',
   });

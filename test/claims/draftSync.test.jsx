@@ -28,7 +28,7 @@ function fillDisk({ keyValueStorage, crashReporter }) {
 
 test('retries a server error after 5, 10 and 20 seconds', async () => {
   const { api, user } = await renderFilledForm();
-  api.refuse('createClaim', SERVER_ERROR);
+  api.refuseOperation('createClaim', SERVER_ERROR);
   await pressButton(user, 'Submit claim');
 
   await advanceTime(36000);
@@ -39,7 +39,7 @@ test('retries a server error after 5, 10 and 20 seconds', async () => {
 
 test('retries at once when the app resumes', async () => {
   const { api, user } = await renderFilledForm();
-  const stopRefusing = api.refuse('createClaim', SERVER_ERROR);
+  const stopRefusing = api.refuseOperation('createClaim', SERVER_ERROR);
   await pressButton(user, 'Submit claim');
   stopRefusing();
 
@@ -51,7 +51,10 @@ test('retries at once when the app resumes', async () => {
 
 test('a refused draft shows the reason, and is not sent again', async () => {
   const app = await renderSavedDraft();
-  app.api.refuse('createClaim', { status: 403, code: 'budget_exhausted' });
+  app.api.refuseOperation('createClaim', {
+    status: 403,
+    code: 'budget_exhausted',
+  });
 
   await triggerEvent(() => app.api.setOffline(false));
   await reopenExpenses(app);
@@ -64,7 +67,7 @@ test('a refused draft shows the reason, and is not sent again', async () => {
 
 test('a draft with a refused photo can be edited and submitted', async () => {
   const { api, user } = await renderFilledForm();
-  const stopRefusing = api.refuse('uploadReceipt', INVALID_RECEIPT);
+  const stopRefusing = api.refuseOperation('uploadReceipt', INVALID_RECEIPT);
   await pressButton(user, 'Submit claim');
   stopRefusing();
 

@@ -49,7 +49,7 @@ test('shows a rejection live, with its reason', async () => {
 
 test('a failed list can be retried', async () => {
   const api = createFakeApi();
-  const stopRefusing = api.refuse('listClaims', {
+  const stopRefusing = api.refuseOperation('listClaims', {
     status: 500,
     code: 'internal_error',
   });
@@ -96,7 +96,7 @@ test('the detail opens the downloaded receipt in the viewer', async () => {
 
 test('a failed receipt download can be retried', async () => {
   const { api, user } = await renderExpenses({ claims: [buildClaim()] });
-  const stopRefusing = api.refuse('getReceipt', {
+  const stopRefusing = api.refuseOperation('getReceipt', {
     status: 500,
     code: 'internal_error',
   });

@@ -77,7 +77,7 @@ export function createFakeApi() {
   return {
     state: server.state,
     getRequests: server.getRequests,
-    refuse: server.refuse,
+    refuseOperation: server.refuseOperation,
     emit: socketServer.emit,
     countSocketConnections: socketServer.countConnections,
     disconnectSockets: socketServer.disconnectSockets,

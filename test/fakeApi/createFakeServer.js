@@ -91,7 +91,7 @@ export function createFakeServer(emit) {
   }
 
   /** Answers every call of `operationId` with this error, until the returned function is called. */
-  function refuse(operationId, { status, code, ...details }) {
+  function refuseOperation(operationId, { status, code, ...details }) {
     refusals.set(operationId, new FakeApiError(status, code, details));
     return () => refusals.delete(operationId);
   }
@@ -101,5 +101,5 @@ export function createFakeServer(emit) {
       .filter(request => request.operationId === operationId)
       .map(({ params, query, body }) => ({ params, query, body }));
 
-  return { state, handleRequest, refuse, getRequests };
+  return { state, handleRequest, refuseOperation, getRequests };
 }

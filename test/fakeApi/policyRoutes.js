@@ -56,14 +56,14 @@ const serializeBudgets = ({ user, policy, budgets }) => ({
     })),
 });
 
-const findColleague = ({ state, params }) =>
+const findCompanyUser = ({ state, params }) =>
   state.colleagues.find(({ user }) => user.id === params.userId);
 
 export const handlers = {
   getPolicy: ({ state }) => serializePolicy(state),
   listBudgets: ({ state }) => serializeBudgets(state),
-  getUserPolicy: request => serializePolicy(findColleague(request)),
-  listUserBudgets: request => serializeBudgets(findColleague(request)),
+  getUserPolicy: request => serializePolicy(findCompanyUser(request)),
+  listUserBudgets: request => serializeBudgets(findCompanyUser(request)),
 
   listCompanyUsers: ({ state, query: { search = '' } }) => ({
     items: [state, ...state.colleagues]

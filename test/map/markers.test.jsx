@@ -153,7 +153,7 @@ test('a map that shows more than the world requests a valid bbox', async () => {
 
 test('an area that failed to load loads on a retry', async () => {
   const api = createApiWithThreeCities();
-  const stopRefusing = api.refuse('listLocations', {
+  const stopRefusing = api.refuseOperation('listLocations', {
     status: 500,
     code: 'internal_error',
   });

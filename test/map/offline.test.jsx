@@ -103,7 +103,10 @@ test('a narrowed region hides its markers even if they fail to load again', asyn
   api.state.locations = [createFuelStation({ countryCode: 'DE' })];
   await renderMapInUtrecht({ api });
   api.state.policy.region = 'NL';
-  api.refuse('listLocations', { status: 503, code: 'service_unavailable' });
+  api.refuseOperation('listLocations', {
+    status: 503,
+    code: 'service_unavailable',
+  });
 
   await triggerEvent(() =>
     api.emit('invalidate', { tags: ['Policy', 'Locations'] }),

@@ -40,7 +40,7 @@ async function renderRouteWithStop(stop) {
 }
 
 const refuseRoute = api =>
-  api.refuse('getRoute', { status: 503, code: 'routing_unavailable' });
+  api.refuseOperation('getRoute', { status: 503, code: 'routing_unavailable' });
 
 test('the availability of a stop stays current', async () => {
   const stop = createChargeLocation();
@@ -128,7 +128,7 @@ test.each([
   'after %i %s the map keeps its markers and says "%s"',
   async (status, code, expectedTitle) => {
     const api = createFakeApi();
-    api.refuse('getRoute', { status, code });
+    api.refuseOperation('getRoute', { status, code });
     const { user } = await renderMapInUtrecht({ api });
 
     await planRoute(user);

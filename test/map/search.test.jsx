@@ -44,7 +44,7 @@ test('a search without results says so', async () => {
 
 test('a geocoder outage has its own message and a retry', async () => {
   const api = createFakeApi();
-  const stopRefusing = api.refuse('searchDestinations', {
+  const stopRefusing = api.refuseOperation('searchDestinations', {
     status: 503,
     code: 'search_unavailable',
   });

@@ -138,7 +138,7 @@ describe('stopping', () => {
 
   test('says that the session still runs when the stop request fails', async () => {
     const { api, user } = await renderSession('charge');
-    api.refuse('stopSession', { status: 500, code: 'internal_error' });
+    api.refuseOperation('stopSession', { status: 500, code: 'internal_error' });
 
     await pressButton(user, 'Stop charging');
 

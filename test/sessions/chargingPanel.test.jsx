@@ -112,7 +112,7 @@ test.each([
   [403, 'region_not_allowed', /outside the region/],
 ])('shows its own notice for %d %s', async (status, code, expectedNotice) => {
   const { api, user } = await renderStartPanel('charge');
-  api.refuse('startSession', { status, code });
+  api.refuseOperation('startSession', { status, code });
 
   await pressButton(user, 'Start charging');
 
@@ -121,7 +121,10 @@ test.each([
 
 test('drops a refusal when another connector is chosen', async () => {
   const { api, user } = await renderStartPanel('charge');
-  api.refuse('startSession', { status: 422, code: 'connector_occupied' });
+  api.refuseOperation('startSession', {
+    status: 422,
+    code: 'connector_occupied',
+  });
   await pressButton(user, 'Start charging');
 
   await pressControl(user, 'radio', /No\. 1042/);

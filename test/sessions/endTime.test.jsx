@@ -170,7 +170,10 @@ test('schedules the notification again after a permission was granted in the set
 
 test('shows why an extension was refused', async () => {
   const { api, user } = await renderSession('park', { endsAt: ENDS_AT });
-  api.refuse('setSessionEndTime', { status: 422, code: 'session_not_active' });
+  api.refuseOperation('setSessionEndTime', {
+    status: 422,
+    code: 'session_not_active',
+  });
 
   await changeEndTime(user, '+1 h');
 

@@ -60,7 +60,7 @@ test('shows one bar per service of the policy', async () => {
 
 test('loads the budgets on a retry after a failure', async () => {
   const api = createFakeApi();
-  const stopRefusing = api.refuse('listBudgets', {
+  const stopRefusing = api.refuseOperation('listBudgets', {
     status: 500,
     code: 'internal_error',
   });

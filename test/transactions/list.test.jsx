@@ -31,7 +31,7 @@ const createStations = count =>
 const renderList = transactions =>
   renderApp({ api: createApiWith(transactions), tab: 'Transactions' });
 
-const reachListEnd = () =>
+const triggerEndReached = () =>
   triggerEvent(() =>
     fireEvent(screen.getByTestId('transaction-list'), 'endReached'),
   );
@@ -112,7 +112,7 @@ test('offers a filter for allowed services and for services with history', async
 test('requests the next page with the cursor at the end of the list', async () => {
   const { api } = await renderList(createStations(60));
 
-  await reachListEnd();
+  await triggerEndReached();
 
   expect(api.getRequests('listTransactions').at(-1).query.cursor).toBe(
     api.state.transactions[49].id,
@@ -121,9 +121,9 @@ test('requests the next page with the cursor at the end of the list', async () =
 
 test('keeps the loaded rows when the next page fails', async () => {
   const { api } = await renderList(createStations(60));
-  api.refuse('listTransactions', SERVER_ERROR);
+  api.refuseOperation('listTransactions', SERVER_ERROR);
 
-  await reachListEnd();
+  await triggerEndReached();
 
   expect(
     screen.getByText('The rest of the list did not load.'),
@@ -164,7 +164,7 @@ test('leads from an empty list to the map', async () => {
 
 test('loads the list on a retry after a failure', async () => {
   const api = createApiWith([{}]);
-  const stopRefusing = api.refuse('listTransactions', SERVER_ERROR);
+  const stopRefusing = api.refuseOperation('listTransactions', SERVER_ERROR);
   const { user } = await renderApp({ api, tab: 'Transactions' });
   stopRefusing();
 

@@ -57,7 +57,7 @@ test('disables the periods that have not started', async () => {
 
 test("shows the server's reason when it refuses", async () => {
   const { api, user } = await openStatementSheet();
-  api.refuse('requestStatement', {
+  api.refuseOperation('requestStatement', {
     status: 422,
     code: 'statement_period_in_future',
   });

@@ -111,7 +111,7 @@ def test_unblocked_card_pays_again(client, payment):
 
     client.post("/card/unblock")
 
-    assert payment.authorize(1000)["decision"] == "approved"
+    assert payment.request_authorization(1000)["decision"] == "approved"
 
 
 def test_issuer_converges_when_an_unblock_overtakes_the_block(client, card, clients):

@@ -18,7 +18,7 @@ FUEL_PURCHASE = {"vat_cents": 1299, "litres": 38.4, "fuel_type": "euro95"}
 
 
 def test_advice_sets_the_hold_to_the_actual_amount(client, payment):
-    payment.authorize(20_000)
+    payment.request_authorization(20_000)
 
     payment.send_event("authorization.adjusted", 7484)
 
@@ -26,7 +26,7 @@ def test_advice_sets_the_hold_to_the_actual_amount(client, payment):
 
 
 def test_advice_with_an_earlier_timestamp_still_follows_the_request(client, payment):
-    payment.authorize(20_000, occurred_at="2027-01-10T09:00:01Z")
+    payment.request_authorization(20_000, occurred_at="2027-01-10T09:00:01Z")
 
     payment.send_event("authorization.adjusted", 7484, occurred_at="2027-01-10T09:00:00Z")
 
@@ -34,7 +34,7 @@ def test_advice_with_an_earlier_timestamp_still_follows_the_request(client, paym
 
 
 def test_final_clearing_settles_and_releases_the_remainder(client, payment):
-    payment.authorize(20_000)
+    payment.request_authorization(20_000)
 
     payment.send_event("transaction.cleared", 7484, is_final=True)
 
@@ -42,7 +42,7 @@ def test_final_clearing_settles_and_releases_the_remainder(client, payment):
 
 
 def test_partial_clearing_keeps_the_remainder_on_hold(client, payment):
-    payment.authorize(5000)
+    payment.request_authorization(5000)
 
     payment.send_event("transaction.cleared", 2000)
 
@@ -50,7 +50,7 @@ def test_partial_clearing_keeps_the_remainder_on_hold(client, payment):
 
 
 def test_clearings_add_up_with_their_vat(client, payment):
-    payment.authorize(5000)
+    payment.request_authorization(5000)
 
     payment.send_event("transaction.cleared", 1210, purchase={"vat_cents": 210})
     payment.send_event("transaction.cleared", 2420, purchase={"vat_cents": 420}, is_final=True)
@@ -67,7 +67,7 @@ def test_vat_is_unknown_when_one_clearing_omits_it(client, payment):
 
 
 def test_details_of_the_advice_survive_a_clearing_without_details(client, payment):
-    payment.authorize(20_000)
+    payment.request_authorization(20_000)
     payment.send_event("authorization.adjusted", 7484, purchase=FUEL_PURCHASE)
 
     payment.send_event("transaction.cleared", 7484, is_final=True)
@@ -77,7 +77,7 @@ def test_details_of_the_advice_survive_a_clearing_without_details(client, paymen
 
 
 def test_clearing_may_exceed_the_authorization_and_the_budget(client, payment):
-    payment.authorize(1000)
+    payment.request_authorization(1000)
 
     payment.send_event("transaction.cleared", 60_000, is_final=True)
 
@@ -86,7 +86,7 @@ def test_clearing_may_exceed_the_authorization_and_the_budget(client, payment):
 
 def test_clearing_settles_a_payment_that_was_declined(client, payment):
     client.post("/card/block")
-    payment.authorize(1000)
+    payment.request_authorization(1000)
 
     payment.send_event("transaction.cleared", 1000, is_final=True)
 
@@ -127,7 +127,7 @@ def test_refund_adds_a_negative_transaction(client, payment):
 def test_only_a_linked_refund_counts_in_the_month_of_the_spend(
     client, payment, refund_fields, expected_month
 ):
-    payment.authorize(5000, occurred_at="2027-01-31T12:00:00Z")
+    payment.request_authorization(5000, occurred_at="2027-01-31T12:00:00Z")
 
     payment.send_event(
         "transaction.refunded", 1000, occurred_at="2027-02-05T12:00:00Z", **refund_fields
@@ -138,7 +138,7 @@ def test_only_a_linked_refund_counts_in_the_month_of_the_spend(
 
 
 def test_clearing_counts_in_the_month_of_its_authorization(client, payment):
-    payment.authorize(5000, occurred_at="2027-01-31T12:00:00Z")
+    payment.request_authorization(5000, occurred_at="2027-01-31T12:00:00Z")
 
     payment.send_event("transaction.cleared", 5000, occurred_at="2027-02-02T12:00:00Z")
 

@@ -19,7 +19,7 @@ def format_days_ago(day_count):
 
 
 def test_partial_reversal_releases_its_amount(client, payment):
-    payment.authorize(5000)
+    payment.request_authorization(5000)
 
     payment.send_event("authorization.reversed", 2000)
 
@@ -31,7 +31,7 @@ def test_partial_reversal_releases_its_amount(client, payment):
     [("authorization.reversed", 5000), ("authorization.expired", 0), ("authorization.adjusted", 0)],
 )
 def test_released_hold_is_reversed_and_does_not_count(client, payment, event_type, amount_cents):
-    payment.authorize(5000)
+    payment.request_authorization(5000)
 
     payment.send_event(event_type, amount_cents)
 
@@ -40,7 +40,7 @@ def test_released_hold_is_reversed_and_does_not_count(client, payment, event_typ
 
 
 def test_issuer_decline_releases_a_late_approval(client, payment):
-    payment.authorize(5000, request_id="request_1")
+    payment.request_authorization(5000, request_id="request_1")
 
     payment.send_event("authorization.declined", 5000, request_id="request_1")
 
@@ -50,8 +50,8 @@ def test_issuer_decline_releases_a_late_approval(client, payment):
 
 
 def test_issuer_decline_of_an_increment_keeps_the_earlier_hold(client, payment):
-    payment.authorize(5000)
-    payment.authorize(2000, kind="incremental", request_id="request_2")
+    payment.request_authorization(5000)
+    payment.request_authorization(2000, kind="incremental", request_id="request_2")
 
     payment.send_event("authorization.declined", 2000, request_id="request_2")
 
@@ -60,7 +60,7 @@ def test_issuer_decline_of_an_increment_keeps_the_earlier_hold(client, payment):
 
 def test_issuer_decline_keeps_the_reason_of_our_own_decline(client, payment):
     client.post("/card/block")
-    payment.authorize(5000, request_id="request_1")
+    payment.request_authorization(5000, request_id="request_1")
 
     payment.send_event("authorization.declined", 5000, request_id="request_1")
 
@@ -68,7 +68,7 @@ def test_issuer_decline_keeps_the_reason_of_our_own_decline(client, payment):
 
 
 def test_issuer_decline_without_a_request_id_releases_the_request_of_that_amount(client, payment):
-    payment.authorize(5000)
+    payment.request_authorization(5000)
 
     payment.send_event("authorization.declined", 5000, request_id=None)
 
@@ -76,7 +76,7 @@ def test_issuer_decline_without_a_request_id_releases_the_request_of_that_amount
 
 
 def test_issuer_decline_of_an_increment_that_never_arrived_keeps_the_hold(client, payment):
-    payment.authorize(5000)
+    payment.request_authorization(5000)
 
     payment.send_event("authorization.declined", 2000, request_id=None)
 
@@ -105,8 +105,8 @@ def test_event_with_only_a_request_id_applies_to_that_request(
 
 
 def test_hold_expires_after_31_days_without_an_event(client, card):
-    CardPayment(card.issuer_card_id).authorize(1000, occurred_at=format_days_ago(32))
-    CardPayment(card.issuer_card_id).authorize(2000, occurred_at=format_days_ago(30))
+    CardPayment(card.issuer_card_id).request_authorization(1000, occurred_at=format_days_ago(32))
+    CardPayment(card.issuer_card_id).request_authorization(2000, occurred_at=format_days_ago(30))
 
     expire_stale_holds()
 
@@ -114,7 +114,7 @@ def test_hold_expires_after_31_days_without_an_event(client, card):
 
 
 def test_clearing_settles_a_hold_that_has_expired(client, payment):
-    payment.authorize(1000, occurred_at=format_days_ago(32))
+    payment.request_authorization(1000, occurred_at=format_days_ago(32))
     expire_stale_holds()
 
     payment.send_event("transaction.cleared", 900)
@@ -123,8 +123,8 @@ def test_clearing_settles_a_hold_that_has_expired(client, payment):
 
 
 def test_recent_increment_postpones_the_expiry(client, payment):
-    payment.authorize(1000, occurred_at=format_days_ago(32))
-    payment.authorize(500, kind="incremental", occurred_at=format_days_ago(1))
+    payment.request_authorization(1000, occurred_at=format_days_ago(32))
+    payment.request_authorization(500, kind="incremental", occurred_at=format_days_ago(1))
 
     expire_stale_holds()
 
@@ -132,18 +132,18 @@ def test_recent_increment_postpones_the_expiry(client, payment):
 
 
 def test_increment_after_an_expiry_is_held(client, payment):
-    payment.authorize(1000)
+    payment.request_authorization(1000)
     payment.send_event("authorization.expired", 0)
 
-    payment.authorize(500, kind="incremental")
+    payment.request_authorization(500, kind="incremental")
 
     assert list_amounts(client) == [("pending", 500)]
 
 
 def test_hold_that_follows_an_expiry_expires_too(user, payment, time_machine):
-    payment.authorize(1000, occurred_at=format_days_ago(32))
+    payment.request_authorization(1000, occurred_at=format_days_ago(32))
     expire_stale_holds()
-    payment.authorize(500, kind="incremental")
+    payment.request_authorization(500, kind="incremental")
     time_machine.move_to(get_current_time() + timedelta(days=32))
 
     expire_stale_holds()

@@ -8,7 +8,7 @@ from tests.support.card_issuer import CardPayment, list_transaction_values
     [("5541", "fuel"), ("5542", "fuel"), ("5552", "charge"), ("7523", "garage"), ("7542", "wash")],
 )
 def test_category_code_selects_the_service(client, card, mcc, expected_service):
-    CardPayment(card.issuer_card_id, mcc=mcc).authorize(1500)
+    CardPayment(card.issuer_card_id, mcc=mcc).request_authorization(1500)
 
     assert list_transaction_values(client, "service", "status") == [(expected_service, "pending")]
 
@@ -16,8 +16,8 @@ def test_category_code_selects_the_service(client, card, mcc, expected_service):
 def test_wash_terminal_at_a_fuel_station_is_booked_as_wash(client, card, run_command):
     run_command("cards", "set-override", "merchant_1", "wash", "--terminal-id", "rollover")
 
-    CardPayment(card.issuer_card_id, mcc="5541", terminal_id="rollover").authorize(1500)
-    CardPayment(card.issuer_card_id, mcc="5541", terminal_id="pump").authorize(6000)
+    CardPayment(card.issuer_card_id, mcc="5541", terminal_id="rollover").request_authorization(1500)
+    CardPayment(card.issuer_card_id, mcc="5541", terminal_id="pump").request_authorization(6000)
 
     assert list_transaction_values(client, "service") == [("wash",), ("fuel",)]
 
@@ -25,7 +25,7 @@ def test_wash_terminal_at_a_fuel_station_is_booked_as_wash(client, card, run_com
 def test_wash_outside_the_network_is_declined_by_its_override(card, run_command):
     run_command("cards", "set-override", "merchant_1", "decline")
 
-    reply = CardPayment(card.issuer_card_id, mcc="7542").authorize(1500)
+    reply = CardPayment(card.issuer_card_id, mcc="7542").request_authorization(1500)
 
     assert reply["decline_reason"] == "merchant_not_supported"
 
@@ -34,13 +34,13 @@ def test_terminal_override_precedes_the_merchant_override(client, payment, run_c
     run_command("cards", "set-override", "merchant_1", "garage")
     run_command("cards", "set-override", "merchant_1", "wash", "--terminal-id", "terminal_1")
 
-    payment.authorize(1500)
+    payment.request_authorization(1500)
 
     assert list_transaction_values(client, "service") == [("wash",)]
 
 
 def test_clearing_keeps_the_service_of_its_authorization(client, payment, run_command):
-    payment.authorize(1500)
+    payment.request_authorization(1500)
     run_command("cards", "set-override", "merchant_1", "wash")
 
     payment.send_event("transaction.cleared", 1500)
@@ -61,7 +61,7 @@ def test_deleted_override_no_longer_applies(payment, run_command):
 
     run_command("cards", "delete-override", "merchant_1")
 
-    assert payment.authorize(1500)["decision"] == "approved"
+    assert payment.request_authorization(1500)["decision"] == "approved"
 
 
 def test_delete_override_names_an_unknown_merchant(run_command):

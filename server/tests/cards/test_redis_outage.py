@@ -20,7 +20,7 @@ def test_authorization_works_while_redis_is_down(
     publisher = RedisManager(unreachable_redis_url, write_only=True)
     monkeypatch.setitem(app.extensions, "realtime_publisher", publisher)
 
-    reply = payment.authorize(7484)
+    reply = payment.request_authorization(7484)
 
     assert reply["decision"] == "approved"
     assert get_total_spent_cents(client) == 7484

@@ -64,9 +64,9 @@ def test_photo_with_a_damaged_exif_tag_is_stored_upright(store_photo):
     exif[ExifTags.Base.Orientation] = ROTATE_90_CLOCKWISE
     exif[ExifTags.Base.Make] = "Camera"
     # Gives the text of Make (0x010F) to XResolution (0x011A), which must be a number.
-    damaged_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a")
+    corrupt_exif = exif.tobytes().replace(b"\x01\x0f", b"\x01\x1a")
 
-    receipt = store_photo(encode_image(Image.new("RGB", (80, 40)), exif=damaged_exif))
+    receipt = store_photo(encode_image(Image.new("RGB", (80, 40)), exif=corrupt_exif))
 
     assert Image.open(receipt).size == (40, 80)
 

@@ -18,7 +18,7 @@ from tests.support.database import record_queries
 
 COUNTRY_BBOX = "3,50,8,54"
 CITY_BBOX = "5.05,52.05,5.15,52.15"
-NEIGHBOURHOOD_BBOX = "5.105,52.085,5.115,52.095"
+NEIGHBORHOOD_BBOX = "5.105,52.085,5.115,52.095"
 STREET_BBOX = "5.109,52.089,5.111,52.091"
 
 
@@ -61,7 +61,7 @@ def test_city_view_shows_a_small_group_as_markers(client, location_count, expect
 def test_locations_at_one_coordinate_are_separate_markers(client):
     WashFactory.create_batch(6)
 
-    assert len(get_viewport(client, NEIGHBOURHOOD_BBOX)["locations"]) == 6
+    assert len(get_viewport(client, NEIGHBORHOOD_BBOX)["locations"]) == 6
 
 
 @pytest.mark.parametrize(("count", "expected_lengths"), [(150, (150, 0)), (151, (0, 1))])

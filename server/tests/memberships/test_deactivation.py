@@ -42,7 +42,10 @@ def test_deactivation_blocks_the_card(user):
 
     deactivate_user(user)
 
-    assert CardPayment(card.issuer_card_id).authorize(1_000)["decline_reason"] == "card_blocked"
+    assert (
+        CardPayment(card.issuer_card_id).request_authorization(1_000)["decline_reason"]
+        == "card_blocked"
+    )
 
 
 def test_deactivation_blocks_the_charge_token(user):

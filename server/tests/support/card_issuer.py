@@ -64,7 +64,7 @@ class CardPayment:
         defaults = {"event_id": str(uuid4()), "type": event_type}
         return self._build_payload(amount_cents, defaults | fields)
 
-    def authorize(self, amount_cents, **fields):
+    def request_authorization(self, amount_cents, **fields):
         return send_payload(self.build_request(amount_cents, **fields))
 
     def send_event(self, event_type, amount_cents, **fields):

@@ -12,13 +12,18 @@ export default function BackgroundLocationSetting() {
   const { t } = useTranslation('account');
   const { permissions } = usePlatform();
   const isOnline = useIsOnline();
-  const { isEnabled, missingPermission, requestPermissions, enable, disable } =
-    useBackgroundLocation();
+  const {
+    isEnabled,
+    missingPermission,
+    requestPermissions,
+    enableBackgroundLocation,
+    disableBackgroundLocation,
+  } = useBackgroundLocation();
   const [isDisclosureVisible, setIsDisclosureVisible] = useState(false);
 
   function acceptDisclosure() {
     setIsDisclosureVisible(false);
-    enable();
+    enableBackgroundLocation();
   }
 
   const permissionAction =
@@ -40,7 +45,9 @@ export default function BackgroundLocationSetting() {
           value={isEnabled}
           disabled={!isOnline}
           onValueChange={isChecked =>
-            isChecked ? setIsDisclosureVisible(true) : disable()
+            isChecked
+              ? setIsDisclosureVisible(true)
+              : disableBackgroundLocation()
           }
         />
       </Card>

@@ -30,7 +30,7 @@ export default function AmountHero({
   iconColor = 'onHeader',
   iconBackground = 'headerTrack',
   amount,
-  isAmountStruck = false,
+  hasStrikethrough = false,
   title,
   subtitle,
 }) {
@@ -47,7 +47,7 @@ export default function AmountHero({
         variant="display"
         color="onHeader"
         align="center"
-        style={isAmountStruck && styles.struckAmount}
+        style={hasStrikethrough && styles.strikethrough}
       >
         {amount}
       </AppText>
@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
     marginBottom: 8,
     borderRadius: SYMBOL_SIZE / 2,
   },
-  struckAmount: { textDecorationLine: 'line-through' },
+  strikethrough: { textDecorationLine: 'line-through' },
 });

@@ -17,7 +17,8 @@ export default function ReminderRow() {
   const { permissions } = usePlatform();
   const hasLargeText = useHasLargeText();
   const isOnline = useIsOnline();
-  const { isEnabled, missingPermission, enable } = useBackgroundLocation();
+  const { isEnabled, missingPermission, enableBackgroundLocation } =
+    useBackgroundLocation();
   const [isDisclosureVisible, setIsDisclosureVisible] = useState(false);
   const isWorking = isEnabled && !missingPermission;
   const needsSettings = isEnabled && missingPermission?.status !== 'denied';
@@ -33,7 +34,7 @@ export default function ReminderRow() {
 
   function acceptDisclosure() {
     setIsDisclosureVisible(false);
-    enable();
+    enableBackgroundLocation();
   }
 
   return (

@@ -26,7 +26,7 @@ export default function TransactionHero({ transaction, isReceipt }) {
     <AmountHero
       {...getIconProps(transaction, isReceipt)}
       amount={formatEuroCents(transaction.amountCents)}
-      isAmountStruck={!isCountedAsSpent(transaction)}
+      hasStrikethrough={!isCountedAsSpent(transaction)}
       title={title}
       subtitle={formatDayTime(transaction.occurredAt)}
     />
