@@ -20,6 +20,17 @@ const listCameraCenters = ({ controls }) =>
 const movePhone = (platform, position) =>
   triggerEvent(() => platform.controls.setPosition(position));
 
+test('the position marker follows the phone', async () => {
+  const { platform } = await renderMapInUtrecht();
+
+  await movePhone(platform, EINDHOVEN);
+
+  expect(screen.getByLabelText('Your location')).toHaveProp('coordinate', {
+    latitude: EINDHOVEN.lat,
+    longitude: EINDHOVEN.lon,
+  });
+});
+
 test('the map centers on the first position only', async () => {
   const { platform } = await renderApp();
 
