@@ -540,7 +540,7 @@ export type RouteStop = {
   address: string | null;
   city: string | null;
   zoneCode: string | null;
-  /** Of `fuelType` (default euro95), of the cheapest connector, or per hour. */
+  /** Of `fuelType` (default euro95), the lowest at `maxKw`, or per hour. */
   price: Price | null;
   /** Charge points; each serves one car at a time. */
   evseCount: number | null;
@@ -575,7 +575,7 @@ export type LocationSummary = {
   address: string | null;
   city: string | null;
   zoneCode: string | null;
-  /** Of `fuelType` (default euro95), of the cheapest connector, or per hour. */
+  /** Of `fuelType` (default euro95), the lowest at `maxKw`, or per hour. */
   price: Price | null;
   /** Charge points; each serves one car at a time. */
   evseCount: number | null;
@@ -829,7 +829,7 @@ export type NearbyLocation = {
   address: string | null;
   city: string | null;
   zoneCode: string | null;
-  /** Of `fuelType` (default euro95), of the cheapest connector, or per hour. */
+  /** Of `fuelType` (default euro95), the lowest at `maxKw`, or per hour. */
   price: Price | null;
   /** Charge points; each serves one car at a time. */
   evseCount: number | null;
@@ -993,7 +993,7 @@ export type LocationResponse = {
   address: string | null;
   city: string | null;
   zoneCode: string | null;
-  /** Of `fuelType` (default euro95), of the cheapest connector, or per hour. */
+  /** Of `fuelType` (default euro95), the lowest at `maxKw`, or per hour. */
   price: Price | null;
   /** Charge points; each serves one car at a time. */
   evseCount: number | null;
