@@ -41,6 +41,10 @@ def build_document(app: APIFlask, generated_document: Document) -> Document:
         "ErrorResponse": error_schema,
     }
 
+    # APIFlask collects the schemes in a set, whose order differs between processes.
+    security_schemes = document["components"]["securitySchemes"]
+    document["components"]["securitySchemes"] = dict(sorted(security_schemes.items()))
+
     # APIFlask generates `<method>_<blueprint>_<view>`; the view's name alone is unique.
     operation_id_by_suffix = {
         endpoint.replace(".", "_"): to_camel(view.__name__)
