@@ -29,9 +29,20 @@ from ritpas.operators.ocpi_types import format_ocpi_timestamp
 Document = dict[str, Any]
 RemovableT = TypeVar("RemovableT", Evse, Connector, Tariff)
 
+# This lock serializes the writes to one location, so that its summary reflects all of them.
 LOCK_LOCATION = (
-    select(Location.id).where(Location.id == bindparam("id")).with_for_update(key_share=True)
+    select(Location.document)
+    .where(Location.id == bindparam("location_id"))
+    .with_for_update(key_share=True)
 )
+# The subquery takes the location's lock first. The child's own lock makes PostgreSQL return the
+# version that the previous holder wrote, which is newer than the statement's snapshot.
+LOCK_CHILD_BY_MODEL = {
+    model: select(model.document)
+    .where(model.id == bindparam("child_id"), ~model.is_removed, LOCK_LOCATION.exists())
+    .with_for_update(key_share=True)
+    for model in (Evse, Connector)
+}
 
 
 @dataclass(frozen=True)
@@ -108,10 +119,29 @@ def get_object(path: ObjectPath) -> Document:
     return build_document(get_addressed_row(path))
 
 
-def lock_location(path: ObjectPath) -> None:
-    """Serialize the writes to one location, so that its summary reflects all of them."""
-    if db.session.scalar(LOCK_LOCATION, {"id": path.location_id}) is None:
+def lock_location(path: ObjectPath) -> Document:
+    """Return the location's stored document."""
+    document = db.session.scalar(LOCK_LOCATION, {"location_id": path.location_id})
+    if document is None:
         raise build_not_found_error(Location)
+    return document
+
+
+def lock_child(path: ObjectPath, model: type[Evse | Connector], child_id: UUID) -> Document:
+    """Lock the location and its child in one statement, and return the child's stored document."""
+    parameters = {"location_id": path.location_id, "child_id": child_id}
+    document = db.session.scalar(LOCK_CHILD_BY_MODEL[model], parameters)
+    if document is None:
+        raise build_not_found_error(model)
+    return document
+
+
+def lock_addressed_object(path: ObjectPath) -> Document:
+    if path.ocpi_connector_id:
+        return lock_child(path, Connector, path.connector_id)
+    if path.evse_uid:
+        return lock_child(path, Evse, path.evse_id)
+    return lock_location(path)
 
 
 def write_object(writer: OcpiWriter, path: ObjectPath, document: Document) -> None:
@@ -130,17 +160,16 @@ def write_object(writer: OcpiWriter, path: ObjectPath, document: Document) -> No
 
 @atomic()
 def put_object(operator: Operator, path: ObjectPath, document: Document) -> None:
-    if path.evse_uid:
-        lock_location(path)
     if path.ocpi_connector_id:
-        get_current_row(Evse, path.evse_id)
+        lock_child(path, Evse, path.evse_id)
+    elif path.evse_uid:
+        lock_location(path)
     write_object(OcpiWriter(operator.id, get_current_time()), path, document)
 
 
 @atomic()
 def patch_object(operator: Operator, path: ObjectPath, changes: Document) -> None:
-    lock_location(path)
-    document = (get_addressed_row(path).document or {}) | changes
+    document = lock_addressed_object(path) | changes
     # OCPI removes an EVSE by its status, so an empty list is a serializer's default.
     keeps_children = not any(changes.get(name) for name in CHILD_FIELDS)
     write_object(OcpiWriter(operator.id, get_current_time(), keeps_children), path, document)

@@ -1,4 +1,5 @@
 from collections.abc import Iterable
+from typing import NamedTuple
 
 from sqlalchemy import any_, bindparam, select
 
@@ -6,14 +7,19 @@ from ritpas.core.crypto import hash_token
 from ritpas.core.database import db
 from ritpas.operators.models import Operator, OperatorParty
 
-# Every inbound request runs these two, so they are built once.
-SELECT_OPERATOR_BY_TOKEN = select(Operator).where(
-    (Operator.inbound_token_hash == any_(bindparam("token_hashes")))
-    | (Operator.pending_token_hash == any_(bindparam("token_hashes")))
-)
 SELECT_PARTY_OWNER = select(OperatorParty.operator_id).filter_by(
     country_code=bindparam("country_code"), party_id=bindparam("party_id")
 )
+# Every inbound request runs this statement, so it is built once and also checks the URL's party.
+SELECT_CALLER = select(Operator, SELECT_PARTY_OWNER.scalar_subquery()).where(
+    (Operator.inbound_token_hash == any_(bindparam("token_hashes")))
+    | (Operator.pending_token_hash == any_(bindparam("token_hashes")))
+)
+
+
+class Caller(NamedTuple):
+    operator: Operator
+    has_party: bool
 
 
 def list_registered_operators() -> list[Operator]:
@@ -25,13 +31,23 @@ def find_operator_by_name(name: str) -> Operator | None:
     return db.session.scalar(select(Operator).filter_by(name=name))
 
 
-def find_operator_by_token(candidate_tokens: Iterable[str]) -> Operator | None:
+def build_party_key(country_code: str, party_id: str) -> dict[str, str]:
+    return {"country_code": country_code.upper(), "party_id": party_id.upper()}
+
+
+def find_caller(candidate_tokens: Iterable[str], country_code: str, party_id: str) -> Caller | None:
+    """Return the operator that has one of the tokens, and whether it has the party."""
     token_hashes = [hash_token(token) for token in candidate_tokens]
-    return db.session.scalar(SELECT_OPERATOR_BY_TOKEN, {"token_hashes": token_hashes})
+    parameters = {"token_hashes": token_hashes, **build_party_key(country_code, party_id)}
+    row = db.session.execute(SELECT_CALLER, parameters).first()
+    if row is None:
+        return None
+    operator, party_owner_id = row
+    return Caller(operator, has_party=party_owner_id == operator.id)
 
 
 def has_party(operator: Operator, country_code: str, party_id: str) -> bool:
-    party_key = {"country_code": country_code.upper(), "party_id": party_id.upper()}
+    party_key = build_party_key(country_code, party_id)
     return db.session.scalar(SELECT_PARTY_OWNER, party_key) == operator.id
 
 

@@ -172,11 +172,30 @@ def test_concurrent_patches_all_reach_the_marker_fields(operator_client, client)
     assert (location["availableCount"], location["evseCount"]) == (0, 6)
 
 
-def test_status_patch_executes_six_queries(operator_client):
+@pytest.mark.parametrize("url", [LOCATION_URL, EVSE_URL, CONNECTOR_URL])
+def test_concurrent_patches_of_one_object_all_keep_their_field(operator_client, url):
+    names = {f"extension_{number}" for number in range(6)}
+
+    bodies = [{name: 1, "last_updated": LATER} for name in names]
+    run_concurrently([partial(operator_client.patch, url, json=body) for body in bodies])
+
+    assert names <= operator_client.get(url).json["data"].keys()
+
+
+@pytest.mark.parametrize(
+    ("url", "evses"), [(EVSE_URL, []), (CONNECTOR_URL, [build_evse(connectors=[])])]
+)
+def test_patch_of_an_omitted_child_returns_404(operator_client, url, evses):
+    operator_client.put(LOCATION_URL, json=build_location(evses=evses))
+
+    assert operator_client.patch(url, json={"last_updated": LATER}).status_code == 404
+
+
+def test_status_patch_executes_four_queries(operator_client):
     with record_queries() as statements:
         operator_client.patch(EVSE_URL, json=CHARGING_PATCH)
 
-    assert len(statements) == 6
+    assert len(statements) == 4
 
 
 def test_tariff_patch_changes_the_supplied_fields(operator_client, client):

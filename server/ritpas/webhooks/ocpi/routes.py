@@ -19,10 +19,11 @@ from ritpas.webhooks.ocpi import (
     locations,
     sessions,
     tariffs,
+    throttle,
     tokens,
     versions,
 )
-from ritpas.webhooks.ocpi.transport import authenticate_operator, build_ocpi_response, check_party
+from ritpas.webhooks.ocpi.transport import authorize_operator, build_ocpi_response
 
 logger = structlog.get_logger()
 
@@ -35,14 +36,14 @@ for module in (credentials, locations, tariffs, sessions, cdrs, commands, tokens
     blueprint.register_blueprint(
         module.blueprint, url_prefix=f"/{OCPI_VERSION}/{module.blueprint.name}"
     )
+blueprint.before_request(throttle.acquire_request_slot)
+blueprint.teardown_request(throttle.release_request_slot)
 
 
 @blueprint.before_request
 def authorize_request() -> None:
-    authenticate_operator()
+    authorize_operator()
     request.max_content_length = MAX_OCPI_BODY_BYTES
-    if request.view_args and "party_id" in request.view_args:
-        check_party(request.view_args["country_code"], request.view_args["party_id"])
 
 
 @blueprint.after_request

@@ -11,7 +11,7 @@ from ritpas.core.clock import get_current_time
 from ritpas.operators.errors import OcpiError, OcpiStatus
 from ritpas.operators.models import Operator
 from ritpas.operators.ocpi_types import format_ocpi_timestamp
-from ritpas.operators.queries import find_operator_by_token, has_party
+from ritpas.operators.queries import find_caller, has_party
 
 HANDSHAKE_BLUEPRINTS = frozenset({"ocpi.versions", "ocpi.credentials"})
 
@@ -44,14 +44,24 @@ def list_candidate_tokens() -> list[str]:
         return [value]
 
 
-def authenticate_operator() -> None:
-    operator = find_operator_by_token(list_candidate_tokens())
-    if operator is None or not (
-        operator.registered_at or request.blueprint in HANDSHAKE_BLUEPRINTS
+def build_foreign_party_error(country_code: str, party_id: str) -> OcpiError:
+    message = f"party={country_code}/{party_id} is not in your credentials"
+    return OcpiError(OcpiStatus.INVALID_PARAMETERS, message, HTTPStatus.NOT_FOUND)
+
+
+def authorize_operator() -> None:
+    """Answer 401 to an invalid token, and 404 to a URL with a party that the caller lacks."""
+    segments = request.view_args or {}
+    country_code, party_id = segments.get("country_code", ""), segments.get("party_id", "")
+    caller = find_caller(list_candidate_tokens(), country_code, party_id)
+    if caller is None or not (
+        caller.operator.registered_at or request.blueprint in HANDSHAKE_BLUEPRINTS
     ):
         message = "the credentials token is missing or not valid for this module"
         raise OcpiError(OcpiStatus.CLIENT_ERROR, message, HTTPStatus.UNAUTHORIZED)
-    g.operator = operator
+    if "party_id" in segments and not caller.has_party:
+        raise build_foreign_party_error(country_code, party_id)
+    g.operator = caller.operator
 
 
 def get_current_operator() -> Operator:
@@ -61,8 +71,7 @@ def get_current_operator() -> Operator:
 def check_party(country_code: str, party_id: str) -> None:
     """Answer 404 unless the party is in the caller's credentials."""
     if not has_party(get_current_operator(), country_code, party_id):
-        message = f"party={country_code}/{party_id} is not in your credentials"
-        raise OcpiError(OcpiStatus.INVALID_PARAMETERS, message, HTTPStatus.NOT_FOUND)
+        raise build_foreign_party_error(country_code, party_id)
 
 
 def read_json_object() -> dict[str, Any]:
