@@ -7,14 +7,14 @@ const DEFAULT_AMOUNT_CENTS = {
   toll: 830,
 };
 
-async function getSubmittedClaimId({ api }) {
+async function getSubmittedClaim({ api }) {
   const { items } = await api.get('/claims', {
     params: { status: 'submitted' },
   });
   if (items.length === 0) {
     throw new Error('The user has no claim with status=submitted.');
   }
-  return items[0].id;
+  return items[0];
 }
 
 /** What happens outside the app. The preview's controls and the end-to-end tests share it. */
@@ -78,16 +78,15 @@ export function createControls({ apiUrl, simulatorsUrl, controlUrl }) {
       return printedNumber;
     },
 
-    approveClaim: async user =>
-      runCli('claims', 'approve', await getSubmittedClaimId(user)),
+    async approveClaim(user) {
+      const { id, amountCents } = await getSubmittedClaim(user);
+      return runCli('claims', 'approve', id, `--amount-cents=${amountCents}`);
+    },
 
-    rejectClaim: async (user, reason) =>
-      runCli(
-        'claims',
-        'reject',
-        await getSubmittedClaimId(user),
-        `--reason=${reason}`,
-      ),
+    async rejectClaim(user, reason) {
+      const { id } = await getSubmittedClaim(user);
+      return runCli('claims', 'reject', id, `--reason=${reason}`);
+    },
 
     listEmails: to =>
       simulators.get('/mail/control/messages', { params: { to } }),

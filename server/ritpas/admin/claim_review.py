@@ -12,10 +12,10 @@ from ritpas.core.database import atomic
 
 
 @atomic()
-def approve_claim(admin: User, claim_id: UUID) -> ExpenseClaim:
+def approve_claim(admin: User, claim_id: UUID, reviewed_cents: int | None) -> ExpenseClaim:
     claim = get_readable_claim(admin, claim_id)
     record_change(admin, "claim.approved", claim.id)
-    return review.approve_claim(claim.id)
+    return review.approve_claim(claim.id, reviewed_cents)
 
 
 @atomic()

@@ -6,6 +6,7 @@ from ritpas.accounts.authentication import admin_auth, get_current_user
 from ritpas.admin import claim_review
 from ritpas.claims import queries
 from ritpas.claims.schemas import (
+    ApproveClaimQuery,
     ClaimListQuery,
     ClaimResponse,
     RejectClaimRequest,
@@ -28,10 +29,12 @@ def list_company_claims(query: ClaimListQuery) -> ReviewClaimListResponse:
 
 @blueprint.post("/<uuid:claim_id>/approve")
 @blueprint.auth_required(admin_auth)
+@blueprint.input(ApproveClaimQuery, location="query", arg_name="query")
 @blueprint.output(ClaimResponse)
-def approve_claim(claim_id: UUID) -> ClaimResponse:
+def approve_claim(claim_id: UUID, query: ApproveClaimQuery) -> ClaimResponse:
     """Approve a submitted claim. The decision is final."""
-    return ClaimResponse.model_validate(claim_review.approve_claim(get_current_user(), claim_id))
+    claim = claim_review.approve_claim(get_current_user(), claim_id, query.amount_cents)
+    return ClaimResponse.model_validate(claim)
 
 
 @blueprint.post("/<uuid:claim_id>/reject")

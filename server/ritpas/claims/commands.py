@@ -55,10 +55,13 @@ def export_receipt(claim_id: UUID, output_file: BinaryIO) -> None:
 
 @command_group.command("approve")
 @click.argument("claim_id", type=click.UUID)
+@click.option(
+    "--amount-cents", type=int, help="The reviewed amount. Required if the driver has changed it."
+)
 @report_errors()
-def approve_claim(claim_id: UUID) -> None:
+def approve_claim(claim_id: UUID, amount_cents: int | None) -> None:
     """Approve a submitted claim."""
-    review.approve_claim(claim_id)
+    review.approve_claim(claim_id, amount_cents)
     click.echo(f"Approved claim {claim_id}")
 
 

@@ -38,6 +38,12 @@ class ReceiptUploadRequest(RequestModel):
     file: UploadFile
 
 
+class ApproveClaimQuery(QueryModel):
+    amount_cents: int | None = Field(
+        None, description="The reviewed amount. Required if the driver has changed it."
+    )
+
+
 class RejectClaimRequest(RequestModel):
     reason: TrimmedText = Field(min_length=1, description="Shown to the driver.")
 

@@ -87,6 +87,13 @@ def test_rejection_requires_a_reason(admin_client, claim_id):
     assert list(response.json["fieldErrors"]) == ["reason"]
 
 
+@pytest.mark.parametrize(("amount_cents", "expected_status"), [(1250, 200), (990, 422)])
+def test_approval_checks_the_named_amount(admin_client, claim_id, amount_cents, expected_status):
+    response = admin_client.post(f"/admin/claims/{claim_id}/approve?amountCents={amount_cents}")
+
+    assert response.status_code == expected_status
+
+
 def test_approval_is_final(user, admin_client):
     response = send_decision(admin_client, create_approved_claim(user).id, "reject")
 

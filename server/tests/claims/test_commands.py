@@ -38,6 +38,12 @@ def test_approve_changes_the_status(client, claim, run_command):
     assert client.get(f"/claims/{claim.id}").json["status"] == "approved"
 
 
+def test_approve_refuses_another_amount(claim, run_command):
+    result = run_command("claims", "approve", str(claim.id), "--amount-cents", "990")
+
+    assert (result.exit_code, "amountCents=1250" in result.output) == (1, True)
+
+
 def test_reject_stores_the_reason(client, claim, run_command):
     run_command("claims", "reject", str(claim.id), "--reason", "Private trip")
 

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from ritpas.claims.errors import ClaimNotReviewableError
 from ritpas.claims.review import approve_claim, reject_claim
 from tests.factories.claims import (
     OTHER_PHOTO,
@@ -60,13 +61,27 @@ def test_resubmission_counts_in_its_own_month(user, claim_id, time_machine, get_
 def test_approval_settles_only_the_last_submission(client, claim_id):
     resubmit_claim(client, claim_id)
 
-    approve_claim(claim_id)
+    approve_claim(claim_id, reviewed_cents=990)
 
     transactions = client.get("/transactions").json["items"]
     assert [(item["status"], item["amountCents"]) for item in transactions] == [
         ("settled", 990),
         ("reversed", 1250),
     ]
+
+
+@pytest.mark.parametrize("reviewed_cents", [None, 1250])
+def test_approval_of_a_changed_claim_must_name_its_new_amount(client, claim_id, reviewed_cents):
+    resubmit_claim(client, claim_id)
+
+    with pytest.raises(ClaimNotReviewableError, match="amountCents=990"):
+        approve_claim(claim_id, reviewed_cents)
+
+
+def test_approval_needs_no_amount_if_only_the_photo_changed(client, claim_id):
+    upload_receipt(client, claim_id, OTHER_PHOTO)
+
+    assert approve_claim(claim_id).status == "approved"
 
 
 def test_late_repeat_of_the_upload_does_not_undo_a_rejection(client, claim_id):

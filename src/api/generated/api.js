@@ -493,6 +493,9 @@ const injectedRtkApi = api
             query: (queryArg) => ({
                 url: `/admin/claims/${encodeURIComponent(String(queryArg.claimId))}/approve`,
                 method: "POST",
+                params: {
+                    amountCents: queryArg.amountCents,
+                },
             }),
             invalidatesTags: ["Admin"],
         }),

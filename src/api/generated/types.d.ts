@@ -316,6 +316,7 @@ export type ApproveClaimApiResponse =
   /** status 200 Successful response */ ClaimResponse;
 export type ApproveClaimApiArg = {
   claimId: string;
+  amountCents?: number | null;
 };
 export type DeactivateUserApiResponse =
   /** status 200 Successful response */ CompanyUserResponse;
