@@ -38,7 +38,8 @@ class StrictJsonProvider(DefaultJSONProvider):
         document = s.encode() if isinstance(s, str) else s
         if NUL_ESCAPE_PATTERN.search(document):
             raise ValueError("JSON strings must not contain U+0000")
-        value = from_json(document, allow_inf_nan=False)
+        # By default the parser keeps up to 16,384 values, passwords included, for later requests.
+        value = from_json(document, allow_inf_nan=False, cache_strings="keys")
         # The parser rounds 1e999 to infinity, for which the encoder raises ValueError.
         json.dumps(value, allow_nan=False)
         return value
