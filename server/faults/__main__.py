@@ -13,7 +13,6 @@ from faults.app_client import wait_for_result
 from faults.deployment import DEV_DIRECTORY, Deployment
 from faults.initial_data import create_initial_data
 from faults.injection import INJECTOR_BY_FAULT_NAME
-from faults.logging_stack import LoggingStack
 from faults.reconciliation import reconcile_records
 from faults.traffic import Traffic
 from faults.workflows import pay_with_card, stop_active_sessions
@@ -61,8 +60,8 @@ def wait_until_reconciled(deployment: Deployment, traffic: Traffic) -> None:
 
 
 def run_faults(fault_names: Sequence[str]) -> Iterator[Measurement]:
-    with LOG_FILE.open("wb") as log_file, create_stack() as stack:
-        deployment = Deployment(LoggingStack(**vars(stack), log_file=log_file))
+    with LOG_FILE.open("wb") as log_file, create_stack(log_file) as stack:
+        deployment = Deployment(stack)
         traffic = Traffic(deployment, create_initial_data(stack))
         with traffic.run_drivers():
             wait_for_result(lambda: traffic.has_recovered_since(0))

@@ -13,10 +13,10 @@ from benchmarks.stack import (
     LOOPBACK_HOST,
     SERVER_DIRECTORY,
     Server,
+    Stack,
     find_free_port,
     wait_until_ready,
 )
-from faults.logging_stack import LoggingStack
 from faults.tcp_proxy import Address, TcpProxy, run_proxy
 from ritpas.core.database import db
 
@@ -40,7 +40,7 @@ def build_proxied_url(url: str, proxy: TcpProxy) -> str:
 class Deployment:
     """This process's own database session does not go through a proxy."""
 
-    def __init__(self, stack: LoggingStack) -> None:
+    def __init__(self, stack: Stack) -> None:
         self._stack = stack
         redis_url = urlsplit(stack.environment["REDIS_URL"])
         redis_address = (redis_url.hostname, redis_url.port or DEFAULT_REDIS_PORT)
