@@ -2,6 +2,9 @@
 require('react-native-gesture-handler/jestSetup');
 require('@shopify/flash-list/jestSetup');
 
+// The preset's `jest.fn` would retain each of React's calls, about 35,000 per test.
+performance.now = Date.now;
+
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
