@@ -40,7 +40,6 @@ export default function ActivateTokenSheet({ isVisible, onDismiss }) {
       title={t('activation.title')}
       footer={
         <>
-          {' '}
           <WriteNotice error={error} />
           <SubmitButton
             label={t('activation.submit')}
