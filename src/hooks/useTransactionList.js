@@ -1,8 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useListBudgetsQuery } from '../api/generated/api';
 import { useListTransactionPagesInfiniteQuery } from '../api/transactionsApi';
 import { SERVICES } from '../config/services';
 import { buildTransactionRows } from '../utils/transactions';
+import useNextPageLoader from './useNextPageLoader';
 
 /** The Transactions tab's data, for one `service` or, if that is undefined, for all. */
 export default function useTransactionList(service) {
@@ -26,17 +27,7 @@ export default function useTransactionList(service) {
       : [];
   }, [budgets, unfilteredPages]);
 
-  // RTK Query ignores fetchNextPage during a refetch, and the list reports its end only once.
-  const [isNextPageNeeded, setIsNextPageNeeded] = useState(false);
-  const { fetchNextPage, hasNextPage, isFetching } = pagesQuery;
-  useEffect(() => {
-    if (isNextPageNeeded && !isFetching) {
-      setIsNextPageNeeded(false);
-      fetchNextPage();
-    }
-  }, [fetchNextPage, isFetching, isNextPageNeeded]);
-
-  const loadNextPage = () => setIsNextPageNeeded(hasNextPage);
+  const loadNextPage = useNextPageLoader(pagesQuery);
   const refreshList = () =>
     Promise.all([
       budgetsQuery.refetch(),

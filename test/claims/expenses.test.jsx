@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildClaim } from '../fakeApi/claimsRoutes';
 import { createFakeApi } from '../fakeApi/createFakeApi';
-import { triggerEvent } from '../renderApp';
+import { advanceTime, triggerEvent } from '../renderApp';
 import { getButton, pressButton } from '../userActions';
 import { enterAmount, renderExpenses, reopenExpenses } from './claimActions';
 
@@ -10,6 +10,11 @@ const REJECTION = {
   rejectReason: 'Receipt is not readable',
   reviewedAt: '2027-01-09T09:00:00Z',
 };
+
+const triggerEndReached = () =>
+  triggerEvent(() =>
+    fireEvent(screen.getByTestId('expense-list'), 'endReached'),
+  );
 
 test('lists claims by month, below their totals', async () => {
   await renderExpenses({
@@ -28,9 +33,20 @@ test('requests the next page at the end of the list', async () => {
   const claims = Array.from({ length: 51 }, () => buildClaim());
   const { api } = await renderExpenses({ claims });
 
-  await triggerEvent(() =>
-    fireEvent(screen.getByTestId('expense-list'), 'endReached'),
-  );
+  await triggerEndReached();
+
+  expect(api.getRequests('listClaims').at(-1).query.cursor).toBe(claims[49].id);
+});
+
+test('requests the next page when the list ends during a refetch', async () => {
+  const claims = Array.from({ length: 51 }, () => buildClaim());
+  const { api } = await renderExpenses({ claims });
+  api.setLatency(1000, 'listClaims');
+  await triggerEvent(() => api.emit('invalidate', { tags: ['Claims'] }));
+
+  await triggerEndReached();
+  await advanceTime(1000);
+  await advanceTime(0);
 
   expect(api.getRequests('listClaims').at(-1).query.cursor).toBe(claims[49].id);
 });

@@ -23,6 +23,7 @@ import ScrollScreen from '../../components/layout/ScrollScreen';
 import { SIZE } from '../../config/theme';
 import useCanClaim from '../../hooks/useCanClaim';
 import useCurrentUser from '../../hooks/useCurrentUser';
+import useNextPageLoader from '../../hooks/useNextPageLoader';
 import useReceiptCapture from '../../hooks/useReceiptCapture';
 import useSessionBarInset from '../../hooks/useSessionBarInset';
 import { createDraft } from '../../services/claimDrafts';
@@ -40,6 +41,7 @@ export default function ExpensesScreen({ navigation }) {
   const { role } = useCurrentUser();
   const drafts = useSelector(selectDrafts);
   const claimsQuery = useListClaimPagesInfiniteQuery();
+  const loadNextPage = useNextPageLoader(claimsQuery);
   const totalsQuery = useGetClaimTotalsQuery();
   const pages = claimsQuery.currentData?.pages;
   const items = useMemo(
@@ -56,12 +58,6 @@ export default function ExpensesScreen({ navigation }) {
   const title = t('common:tabs.Expenses');
   const refreshClaims = () =>
     Promise.all([claimsQuery.refetch(), totalsQuery.refetch()]);
-
-  function loadNextPage() {
-    if (claimsQuery.hasNextPage && !claimsQuery.isFetching) {
-      claimsQuery.fetchNextPage();
-    }
-  }
 
   if (pages && items.length === 0) {
     return (
