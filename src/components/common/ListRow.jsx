@@ -8,13 +8,17 @@ import Touchable from './Touchable';
 
 const NARROW_WINDOW_WIDTH = 360;
 
-/** `leading`, `badge` and `trailing` are elements. The badge sits under `value`. */
+/**
+ * `leading`, `badge` and `trailing` are elements. The badge sits under `value`. On a narrow phone,
+ * `hasLongTitle` puts the title above both, because a long word would break beside them.
+ */
 export default function ListRow({
   icon,
   tone,
   leading,
   title,
   titleColor,
+  hasLongTitle = false,
   subtitle,
   subtitleColor = 'onSurfaceVariant',
   subtitleLineCount,
@@ -29,21 +33,34 @@ export default function ListRow({
   const hasLargeText = useHasLargeText();
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const showsLeading = !hasLargeText || !(trailing || isNarrow);
+  const isTitleAbove = hasLongTitle && isNarrow && !hasLargeText;
   const Container = containerProps.onPress ? Touchable : View;
+
+  const titleText = (
+    <AppText
+      variant="bodyStrong"
+      color={titleColor}
+      android_hyphenationFrequency="normal"
+      numberOfLines={hasLargeText ? 4 : 2}
+      style={isTitleAbove && styles.fullWidthTitle}
+    >
+      {title}
+    </AppText>
+  );
 
   return (
     <Container style={[styles.row, style]} {...containerProps}>
       {showsLeading && (icon ? <IconTile icon={icon} tone={tone} /> : leading)}
-      <View style={[styles.content, !hasLargeText && styles.inlineContent]}>
+      <View
+        style={[
+          styles.content,
+          !hasLargeText && styles.inlineContent,
+          isTitleAbove && styles.wrappedContent,
+        ]}
+      >
+        {isTitleAbove && titleText}
         <View style={!hasLargeText && styles.inlineTexts}>
-          <AppText
-            variant="bodyStrong"
-            color={titleColor}
-            android_hyphenationFrequency="normal"
-            numberOfLines={hasLargeText ? 4 : 2}
-          >
-            {title}
-          </AppText>
+          {!isTitleAbove && titleText}
           {Boolean(subtitle) && (
             <AppText
               variant="caption"
@@ -84,6 +101,8 @@ const styles = StyleSheet.create({
   },
   content: { flex: 1, columnGap: 8, rowGap: 2 },
   inlineContent: { flexDirection: 'row', alignItems: 'center' },
+  wrappedContent: { flexWrap: 'wrap', alignItems: 'flex-start' },
+  fullWidthTitle: { width: '100%' },
   inlineTexts: { flex: 1 },
   inlineValues: { alignItems: 'flex-end', gap: 1 },
   stackedValues: {

@@ -62,6 +62,7 @@ export default function LocationRow({
         ', ',
       )}
       title={getTitle(location)}
+      hasLongTitle
       subtitle={joinTexts([
         distanceText,
         summary,

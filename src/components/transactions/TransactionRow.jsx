@@ -29,6 +29,7 @@ function TransactionRow({ transaction, today, isFirst, isLast }) {
       <ListRow
         {...getTransactionIcon(transaction)}
         title={title}
+        hasLongTitle
         subtitle={[day, detail].filter(Boolean).join(' · ')}
         value={formatEuroCents(transaction.amountCents)}
         valueStyle={!isCountedAsSpent(transaction) && styles.uncountedAmount}
