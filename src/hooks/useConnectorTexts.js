@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { joinTexts } from '../utils/joinTexts';
 import useFormatters from './useFormatters';
 import useLocationTexts from './useLocationTexts';
 
@@ -9,21 +10,24 @@ export default function useConnectorTexts() {
   const { formatPower } = useLocationTexts();
 
   const formatFee = (fee, currency) =>
-    [
-      t(`fees.${fee.type}`, {
-        amount: formatEuroCents(fee.amountCents, { currency }),
-      }),
-      fee.afterMinutes &&
-        t('fees.after', { threshold: formatDuration(fee.afterMinutes * 60) }),
-      fee.afterKwh &&
-        t('fees.after', { threshold: `${formatNumber(fee.afterKwh, 1)} kWh` }),
-      fee.startTime && t('fees.from', { time: fee.startTime }),
-      fee.endTime && t('fees.until', { time: fee.endTime }),
-      fee.weekdays &&
-        `(${fee.weekdays.map(weekday => t(`map:weekdays.${weekday}`)).join(', ')})`,
-    ]
-      .filter(Boolean)
-      .join(' ');
+    joinTexts(
+      [
+        t(`fees.${fee.type}`, {
+          amount: formatEuroCents(fee.amountCents, { currency }),
+        }),
+        fee.afterMinutes &&
+          t('fees.after', { threshold: formatDuration(fee.afterMinutes * 60) }),
+        fee.afterKwh &&
+          t('fees.after', {
+            threshold: `${formatNumber(fee.afterKwh, 1)} kWh`,
+          }),
+        fee.startTime && t('fees.from', { time: fee.startTime }),
+        fee.endTime && t('fees.until', { time: fee.endTime }),
+        fee.weekdays &&
+          `(${fee.weekdays.map(weekday => t(`map:weekdays.${weekday}`)).join(', ')})`,
+      ],
+      ' ',
+    );
 
   return {
     formatFee,

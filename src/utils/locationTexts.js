@@ -1,7 +1,6 @@
-const MIN_WHOLE_KW = 20;
+import { joinTexts } from './joinTexts';
 
-export const joinTexts = (texts, separator = ' · ') =>
-  texts.filter(Boolean).join(separator);
+const MIN_WHOLE_KW = 20;
 
 /**
  * Returns the functions that put a LocationSummary into words. `t` has the namespace `map`, and

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { SERVICE_BY_LOCATION_TYPE, SERVICE_ICONS } from '../../config/services';
 import useCurrentUser from '../../hooks/useCurrentUser';
+import { joinTexts } from '../../utils/joinTexts';
 import AppText from '../common/AppText';
 import Card from '../common/Card';
 import ListRow from '../common/ListRow';
@@ -23,9 +24,7 @@ export default function PaymentGuide({ location, budget, wallet }) {
           icon={SERVICE_ICONS[service]}
           tone={service}
           title={location.name}
-          subtitle={[location.address, location.city]
-            .filter(Boolean)
-            .join(', ')}
+          subtitle={joinTexts([location.address, location.city], ', ')}
         />
         {budget && (
           <BudgetLeftRow

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import useFormatters from '../../hooks/useFormatters';
 import useHasLargeText from '../../hooks/useHasLargeText';
+import { joinTexts } from '../../utils/joinTexts';
 import ListRow from '../common/ListRow';
 import StatusBadge from '../common/StatusBadge';
 import ReceiptThumbnail from './ReceiptThumbnail';
@@ -19,15 +20,12 @@ export default function ExpenseRow({
   const hasLargeText = useHasLargeText();
   const { amountCents, date, category, note } = fields;
   const title = t(category ? `categories.${category}` : 'form.title');
-  const subtitle =
-    problem ?? [formatDay(date), note].filter(Boolean).join(' · ');
+  const subtitle = problem ?? joinTexts([formatDay(date), note]);
   const amount = amountCents ? formatEuroCents(amountCents) : null;
 
   return (
     <ListRow
-      aria-label={[title, amount, badge.label, subtitle]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={joinTexts([title, amount, badge.label, subtitle], ', ')}
       leading={<ReceiptThumbnail uri={thumbnailUri} />}
       title={title}
       subtitle={subtitle}

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import useLocationTexts from '../../hooks/useLocationTexts';
+import { joinTexts } from '../../utils/joinTexts';
 import {
   getAvailabilityTone,
   getTypeAppearance,
 } from '../../utils/locationAppearance';
-import { joinTexts } from '../../utils/locationTexts';
 import AppText from '../common/AppText';
 import ListRow from '../common/ListRow';
 import StatusBadge from '../common/StatusBadge';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import useFormatters from '../../hooks/useFormatters';
 import useLocationTexts from '../../hooks/useLocationTexts';
+import { joinTexts } from '../../utils/joinTexts';
 import { getMarkerAppearance } from '../../utils/locationAppearance';
-import { joinTexts } from '../../utils/locationTexts';
 import { isCluster, layOutMarkers } from '../../utils/markerLayout';
 import MapMarker from './MapMarker';
 

@@ -7,7 +7,7 @@ import useFormatters from '../../hooks/useFormatters';
 import useNow from '../../hooks/useNow';
 import usePlatform from '../../hooks/usePlatform';
 import useThemedStyles from '../../hooks/useThemedStyles';
-import { joinTexts } from '../../utils/locationTexts';
+import { joinTexts } from '../../utils/joinTexts';
 import AppText from '../common/AppText';
 import Icon from '../common/Icon';
 import StatusBadge from '../common/StatusBadge';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useFormatters from '../../hooks/useFormatters';
 import useIsOnline from '../../hooks/useIsOnline';
-import { joinTexts } from '../../utils/locationTexts';
+import { joinTexts } from '../../utils/joinTexts';
 import { estimateCostCents } from '../../utils/sessionEstimates';
 import { isFailedStatus } from '../../utils/sessionStatus';
 import AppText from '../common/AppText';

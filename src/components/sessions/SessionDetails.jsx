@@ -4,7 +4,7 @@ import useBudget from '../../hooks/useBudget';
 import useConnectorTexts from '../../hooks/useConnectorTexts';
 import useFormatters from '../../hooks/useFormatters';
 import useClockValue from '../../hooks/useClockValue';
-import { joinTexts } from '../../utils/locationTexts';
+import { joinTexts } from '../../utils/joinTexts';
 import { projectBudget } from '../../utils/sessionEstimates';
 import { isRunningStatus } from '../../utils/sessionStatus';
 import Card from '../common/Card';

@@ -4,7 +4,7 @@ import useBudget from '../../hooks/useBudget';
 import useFormatters from '../../hooks/useFormatters';
 import useNow from '../../hooks/useNow';
 import { formatTimer } from '../../utils/durations';
-import { joinTexts } from '../../utils/locationTexts';
+import { joinTexts } from '../../utils/joinTexts';
 import { getElapsedSeconds, projectBudget } from '../../utils/sessionEstimates';
 import { isFailedStatus } from '../../utils/sessionStatus';
 import LabelledRing from './LabelledRing';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { SERVICE_ICONS } from '../../config/services';
 import useFormatters from '../../hooks/useFormatters';
-import { joinTexts } from '../../utils/locationTexts';
+import { joinTexts } from '../../utils/joinTexts';
 import Card from '../common/Card';
 import ListRow from '../common/ListRow';
 import StatusBadge from '../common/StatusBadge';

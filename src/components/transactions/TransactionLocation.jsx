@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useGetPolicyQuery } from '../../api/generated/api';
+import { joinTexts } from '../../utils/joinTexts';
 import Card from '../common/Card';
 import ListRow from '../common/ListRow';
 import { getTransactionIcon } from './transactionIcon';
@@ -15,9 +16,10 @@ export default function TransactionLocation({ transaction }) {
     policy?.services.includes(service) &&
     policy.countryCodes.includes(countryCode);
 
-  const area = [city, countryCode !== HOME_COUNTRY_CODE && countryCode]
-    .filter(Boolean)
-    .join(', ');
+  const area = joinTexts(
+    [city, countryCode !== HOME_COUNTRY_CODE && countryCode],
+    ', ',
+  );
   const [title, subtitle] = [address, area].filter(Boolean);
   if (!title) {
     return null;

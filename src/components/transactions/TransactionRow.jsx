@@ -5,6 +5,7 @@ import useFormatters from '../../hooks/useFormatters';
 import useThemedStyles from '../../hooks/useThemedStyles';
 import useTransactionTexts from '../../hooks/useTransactionTexts';
 import { getAmsterdamDate } from '../../utils/dates';
+import { joinTexts } from '../../utils/joinTexts';
 import { isCountedAsSpent } from '../../utils/transactions';
 import GroupedRow from '../common/GroupedRow';
 import ListRow from '../common/ListRow';
@@ -30,7 +31,7 @@ function TransactionRow({ transaction, today, isFirst, isLast }) {
         {...getTransactionIcon(transaction)}
         title={title}
         hasLongTitle
-        subtitle={[day, detail].filter(Boolean).join(' · ')}
+        subtitle={joinTexts([day, detail])}
         value={formatEuroCents(transaction.amountCents)}
         valueStyle={!isCountedAsSpent(transaction) && styles.uncountedAmount}
         badge={hasBadge && <TransactionStatusBadge transaction={transaction} />}
