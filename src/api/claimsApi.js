@@ -1,3 +1,4 @@
+import { RECEIPTS_DIRECTORY } from '../config/claims';
 import { api } from './generated/api';
 
 // The server's drafts are represented by the drafts on the phone that created them.
@@ -8,7 +9,7 @@ const TRANSFER_TIMEOUT_MS = 120000;
 
 const getReceiptUrl = claimId => `/claims/${claimId}/receipt`;
 
-export const getReceiptDirectory = size => `receipts/${size}`;
+export const getReceiptDirectory = size => `${RECEIPTS_DIRECTORY}/${size}`;
 
 /** Receipts are shown from files, because sign-out cannot clear the platform's image cache. */
 async function loadReceiptFile({ claimId, receiptId, size }, files, baseQuery) {

@@ -1,10 +1,9 @@
 import { baseApi } from '../api/baseApi';
+import { DRAFTS_DIRECTORY, RECEIPTS_DIRECTORY } from '../config/claims';
 import { slicesReset } from '../store/rootReducer';
 import { DRAFT_SLICES, PREFERENCE_SLICES } from '../store/slicePersistence';
 import { selectIsOnline } from '../store/slices/connectionSlice';
 
-const DRAFTS_DIRECTORY = 'drafts';
-const RECEIPTS_DIRECTORY = 'receipts';
 const IN_MEMORY_SLICES = ['position', 'toast', 'trip'];
 
 export const deleteDrafts =

@@ -1,4 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
+import { DRAFTS_DIRECTORY } from '../config/claims';
 
 const MAX_RECEIPT_BYTES = 2000000;
 
@@ -33,7 +34,7 @@ export async function compressPhoto({ images }, { uri }) {
 
 /** Copies a temporary file to durable storage, and returns its path there. */
 export async function storePhoto({ files }, { uri }) {
-  const path = `drafts/${nanoid()}.jpg`;
+  const path = `${DRAFTS_DIRECTORY}/${nanoid()}.jpg`;
   await files.copyFile(uri, path);
   return path;
 }
