@@ -24,14 +24,14 @@ function describeChange({ dayOffset, weekday, localTime }, t) {
   return `${t(`weekdays.${weekday}`)} ${localTime}`;
 }
 
-/** Returns a badge's `{label, tone}`. A cached state that has expired at `now` is unknown. */
+/** Returns a badge's `{label, tone}`. A cached state that has expired at `nowMs` is unknown. */
 export function describeOpeningState(
   { type, openingState: { status, nextChange } },
-  now,
+  nowMs,
   t,
 ) {
   const hasExpired =
-    nextChange !== null && Date.parse(nextChange.timestamp) <= now;
+    nextChange !== null && Date.parse(nextChange.timestamp) <= nowMs;
   if (status === 'unknown' || hasExpired) {
     return {
       label: t(type === 'park_zone' ? 'hours.paidUnknown' : 'hours.unknown'),

@@ -12,8 +12,8 @@ export default function AmountField({ control, availableCents, disabled }) {
   const { t } = useTranslation('claims');
   const { formatEuroCents, formatNumber } = useFormatters();
   const { field, fieldState } = useController({ control, name: 'amount' });
-  const [settledValue] = useDebounce(field.value, ERROR_DELAY_MS);
-  const error = settledValue === field.value ? fieldState.error : undefined;
+  const [debouncedValue] = useDebounce(field.value, ERROR_DELAY_MS);
+  const error = debouncedValue === field.value ? fieldState.error : undefined;
 
   return (
     <TextField

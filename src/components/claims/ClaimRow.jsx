@@ -18,7 +18,7 @@ export default function ClaimRow({ claim }) {
         label: t(`statuses.${claim.status}`),
         tone: CLAIM_STATUS_TONES[claim.status],
       }}
-      problem={claim.rejectReason}
+      errorMessage={claim.rejectReason}
       onPress={() => navigation.navigate('ClaimDetail', { claimId: claim.id })}
     />
   );

@@ -29,7 +29,7 @@ export default function DraftRow({ draft }) {
       fields={toClaimFields(draft.values)}
       thumbnailUri={photoQuery.currentData}
       badge={{ label: t(`draftStatuses.${status}`), tone: DRAFT_TONES[status] }}
-      problem={errorMessage}
+      errorMessage={errorMessage}
       onPress={() => navigation.navigate('ClaimForm', { draftId: draft.id })}
     />
   );

@@ -7,12 +7,12 @@ import ListRow from '../common/ListRow';
 import StatusBadge from '../common/StatusBadge';
 import ReceiptThumbnail from './ReceiptThumbnail';
 
-/** A claim or a draft in the list. `problem` replaces the date and the note. */
+/** A claim or a draft in the list. `errorMessage` replaces the date and the note. */
 export default function ExpenseRow({
   fields,
   thumbnailUri,
   badge,
-  problem,
+  errorMessage,
   onPress,
 }) {
   const { t } = useTranslation('claims');
@@ -20,7 +20,7 @@ export default function ExpenseRow({
   const hasLargeText = useHasLargeText();
   const { amountCents, date, category, note } = fields;
   const title = t(category ? `categories.${category}` : 'form.title');
-  const subtitle = problem ?? joinTexts([formatDay(date), note]);
+  const subtitle = errorMessage ?? joinTexts([formatDay(date), note]);
   const amount = amountCents ? formatEuroCents(amountCents) : null;
 
   return (
@@ -29,8 +29,8 @@ export default function ExpenseRow({
       leading={<ReceiptThumbnail uri={thumbnailUri} />}
       title={title}
       subtitle={subtitle}
-      subtitleColor={problem ? 'error' : undefined}
-      subtitleLineCount={problem || hasLargeText ? 3 : 1}
+      subtitleColor={errorMessage ? 'error' : undefined}
+      subtitleLineCount={errorMessage || hasLargeText ? 3 : 1}
       value={amount}
       badge={<StatusBadge {...badge} />}
       onPress={onPress}

@@ -20,7 +20,7 @@ export default function LocationHeader({ location, position }) {
   const { formatDistance } = useFormatters();
   const { formatAddress, formatAmount, getTitle } = useLocationTexts();
   const isInline = !useHasLargeText();
-  const now = useNow(OPENING_STATE_INTERVAL_MS);
+  const nowMs = useNow(OPENING_STATE_INTERVAL_MS);
   const { type, name, network, operatorName, openingState, price, washType } =
     location;
   const distanceMeters =
@@ -60,7 +60,7 @@ export default function LocationHeader({ location, position }) {
       </View>
       <View style={styles.badges}>
         {openingState && (
-          <StatusBadge {...describeOpeningState(location, now, t)} />
+          <StatusBadge {...describeOpeningState(location, nowMs, t)} />
         )}
         {hasHourlyTariff && !price && (
           <StatusBadge label={t('detail.tariffUnknown')} />

@@ -8,12 +8,12 @@ import TopBar from '../../components/layout/TopBar';
 import NearbyZones from '../../components/sessions/NearbyZones';
 import ZonesByCode from '../../components/sessions/ZonesByCode';
 
-const SEARCH_DELAY_MS = 400;
+const SEARCH_DEBOUNCE_MS = 400;
 
 export default function FindParkingZoneScreen() {
   const { t } = useTranslation('sessions');
   const [typedCode, setTypedCode] = useState('');
-  const [code] = useDebounce(typedCode.trim(), SEARCH_DELAY_MS);
+  const [code] = useDebounce(typedCode.trim(), SEARCH_DEBOUNCE_MS);
 
   return (
     <ScrollScreen topBar={<TopBar title={t('zones.title')} />}>
