@@ -123,7 +123,7 @@ test('warns of a matching queued draft', async () => {
   expect(screen.getByText(/you already claimed this amount/)).toBeVisible();
 });
 
-test('an unfinished form survives a restart, and is not sent', async () => {
+test('an unfinished form survives a restart', async () => {
   const app = await renderFilledForm();
 
   await reopenExpenses(app);
@@ -132,6 +132,13 @@ test('an unfinished form survives a restart, and is not sent', async () => {
   expect(screen.getByLabelText('Amount including VAT')).toHaveDisplayValue(
     '12.50',
   );
+});
+
+test('an unfinished form is not sent after a restart', async () => {
+  const app = await renderFilledForm();
+
+  await reopenExpenses(app);
+
   expect(app.api.state.claims).toEqual([]);
 });
 

@@ -12,10 +12,15 @@ import { getButton, pressButton } from '../userActions';
 import { pushUpdate, renderSession } from './sessionActions';
 
 describe('charging', () => {
-  test('estimates kWh times the tariff and subtracts it from the budget', async () => {
+  test('estimates kWh times the tariff', async () => {
     await renderSession('charge', { kwh: 28.4 });
 
     expect(screen.getByText('€ 17.61')).toBeOnTheScreen();
+  });
+
+  test('subtracts the estimate from the budget', async () => {
+    await renderSession('charge', { kwh: 28.4 });
+
     expect(screen.getByText('€ 232.39')).toBeOnTheScreen();
   });
 

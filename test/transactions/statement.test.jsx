@@ -20,14 +20,21 @@ test.each([
   expect(screen.getByRole('radio', { name: expectedName })).toBeChecked();
 });
 
-test('requests the quarter and names the address that receives it', async () => {
-  const { api, user } = await openStatementSheet();
+test('names the address that receives the statement', async () => {
+  const { user } = await openStatementSheet();
 
   await pressButton(user, 'E-mail Q4 2026');
 
   expect(
     await screen.findByText(/sanne@voorbeeld.nl receives a download link/),
   ).toBeOnTheScreen();
+});
+
+test('requests the previous quarter', async () => {
+  const { api, user } = await openStatementSheet();
+
+  await pressButton(user, 'E-mail Q4 2026');
+
   expect(api.getRequests('requestStatement')).toMatchObject([
     { body: { period: '2026-Q4' } },
   ]);
