@@ -1,17 +1,27 @@
 """The declarative base, the session, and the one function that commits."""
 
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterator, Mapping
 from contextlib import contextmanager
 from datetime import datetime, timedelta
 from enum import StrEnum
 from pathlib import Path
-from typing import Annotated, TypeVar
+from typing import Annotated, Any, TypeVar
 from uuid import UUID, uuid4
 
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Select, Text, make_url, select
+from sqlalchemy import (
+    CursorResult,
+    DateTime,
+    Enum,
+    Executable,
+    MetaData,
+    Select,
+    Text,
+    make_url,
+    select,
+)
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
 from ritpas.core.clock import get_current_time
@@ -139,6 +149,14 @@ def release_connection() -> None:
     if AFTER_COMMIT_KEY in db.session.info:
         raise RuntimeError("release_connection() must not be called inside atomic()")
     db.session.commit()
+
+
+def execute_without_orm(statement: Executable, parameters: Mapping[str, Any]) -> CursorResult[Any]:
+    """Execute in the session's transaction, but flush nothing and return plain rows.
+
+    This is for the statements that run most often, because it takes less CPU time.
+    """
+    return db.session.connection().execute(statement, parameters)
 
 
 def select_for_update(model: type[ModelT]) -> Select[ModelT]:

@@ -31,15 +31,20 @@ def start_request_log() -> None:
     structlog.contextvars.bind_contextvars(request_id=g.request_id)
 
 
+def skip_request_log() -> None:
+    g.skips_request_log = True
+
+
 def write_request_log(response: Response) -> Response:
-    # The route template is logged because paths and query strings hold codes and coordinates.
-    logger.info(
-        "request",
-        method=request.method,
-        route=request.url_rule.rule if request.url_rule else None,
-        status=response.status_code,
-        duration_ms=round((time.perf_counter() - g.request_start_seconds) * 1000, 1),
-    )
+    if not g.get("skips_request_log"):
+        # The route template is logged because paths and query strings hold codes and coordinates.
+        logger.info(
+            "request",
+            method=request.method,
+            route=request.url_rule.rule if request.url_rule else None,
+            status=response.status_code,
+            duration_ms=round((time.perf_counter() - g.request_start_seconds) * 1000, 1),
+        )
     response.headers.setdefault("X-Request-ID", g.request_id)
     return response
 

@@ -10,7 +10,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import selectinload
 
 from ritpas.core.clock import get_current_time
-from ritpas.core.database import atomic, db
+from ritpas.core.database import atomic, db, execute_without_orm
 from ritpas.locations.models import Connector, Evse, Location, Tariff
 from ritpas.locations.ocpi_ids import derive_connector_id, derive_evse_id, derive_location_id
 from ritpas.locations.ocpi_schemas import (
@@ -23,7 +23,6 @@ from ritpas.locations.ocpi_schemas import (
 from ritpas.locations.ocpi_writer import Child, OcpiWriter
 from ritpas.locations.storage import refresh_connector_summaries
 from ritpas.operators.errors import OcpiError, OcpiStatus
-from ritpas.operators.models import Operator
 from ritpas.operators.ocpi_types import format_ocpi_timestamp
 
 Document = dict[str, Any]
@@ -121,7 +120,8 @@ def get_object(path: ObjectPath) -> Document:
 
 def lock_location(path: ObjectPath) -> Document:
     """Return the location's stored document."""
-    document = db.session.scalar(LOCK_LOCATION, {"location_id": path.location_id})
+    parameters = {"location_id": path.location_id}
+    document: Document | None = execute_without_orm(LOCK_LOCATION, parameters).scalar()
     if document is None:
         raise build_not_found_error(Location)
     return document
@@ -130,7 +130,7 @@ def lock_location(path: ObjectPath) -> Document:
 def lock_child(path: ObjectPath, model: type[Evse | Connector], child_id: UUID) -> Document:
     """Lock the location and its child in one statement, and return the child's stored document."""
     parameters = {"location_id": path.location_id, "child_id": child_id}
-    document = db.session.scalar(LOCK_CHILD_BY_MODEL[model], parameters)
+    document: Document | None = execute_without_orm(LOCK_CHILD_BY_MODEL[model], parameters).scalar()
     if document is None:
         raise build_not_found_error(model)
     return document
@@ -159,31 +159,31 @@ def write_object(writer: OcpiWriter, path: ObjectPath, document: Document) -> No
 
 
 @atomic()
-def put_object(operator: Operator, path: ObjectPath, document: Document) -> None:
+def put_object(operator_id: UUID, path: ObjectPath, document: Document) -> None:
     if path.ocpi_connector_id:
         lock_child(path, Evse, path.evse_id)
     elif path.evse_uid:
         lock_location(path)
-    write_object(OcpiWriter(operator.id, get_current_time()), path, document)
+    write_object(OcpiWriter(operator_id, get_current_time()), path, document)
 
 
 @atomic()
-def patch_object(operator: Operator, path: ObjectPath, changes: Document) -> None:
+def patch_object(operator_id: UUID, path: ObjectPath, changes: Document) -> None:
     document = lock_addressed_object(path) | changes
     # OCPI removes an EVSE by its status, so an empty list is a serializer's default.
     keeps_children = not any(changes.get(name) for name in CHILD_FIELDS)
-    write_object(OcpiWriter(operator.id, get_current_time(), keeps_children), path, document)
+    write_object(OcpiWriter(operator_id, get_current_time(), keeps_children), path, document)
 
 
 def get_tariff(tariff_id: UUID) -> Document:
     return get_current_row(Tariff, tariff_id).document
 
 
-def put_tariff(operator: Operator, document: Document) -> None:
+def put_tariff(operator_id: UUID, document: Document) -> None:
     now = get_current_time()
     # The specification's example of this request omits `last_updated`.
     tariff = OcpiTariff.model_validate({"last_updated": format_ocpi_timestamp(now)} | document)
-    OcpiWriter(operator.id, now).write_tariffs([tariff])
+    OcpiWriter(operator_id, now).write_tariffs([tariff])
 
 
 @atomic()

@@ -11,7 +11,7 @@ from pydantic_core import to_json
 from sqlalchemy import Executable, Text, bindparam, cast, func, literal_column, select, text, tuple_
 from sqlalchemy.dialects.postgresql import JSONB, insert
 
-from ritpas.core.database import Base, db
+from ritpas.core.database import Base, execute_without_orm
 from ritpas.locations.filters import ANY_STATUS_MASK, FAST_CHARGER_MASK
 
 ID_NAMESPACE = UUID("6f1d0c1e-5b0a-4c59-9a53-7d2f8e41b7c3")
@@ -48,7 +48,8 @@ REFRESH_CONNECTOR_SUMMARIES = text("""
                 AND NOT connectors.is_removed
         ) AS summary
     )
-    WHERE id = ANY(:location_ids)
+    -- The subquery hides the array's length, so that PostgreSQL does not plan each push anew.
+    WHERE id = ANY(CAST((SELECT :location_ids) AS uuid[]))
 """).bindparams(fast_charger_mask=FAST_CHARGER_MASK, any_status_mask=ANY_STATUS_MASK)
 
 
@@ -89,9 +90,9 @@ def upsert_rows(model: type[Base], rows: Sequence[ColumnValues]) -> set[UUID]:
     sorted_rows = [row_by_id[row_id] for row_id in sorted(row_by_id)]
     statement = build_upsert_statement(model.__tablename__, tuple(rows[0]))
     parameters = {"rows": to_json(sorted_rows, inf_nan_mode="null").decode()}
-    return set(db.session.scalars(statement, parameters))
+    return set(execute_without_orm(statement, parameters).scalars())
 
 
 def refresh_connector_summaries(location_ids: Collection[UUID]) -> None:
     """Derive the locations' map columns from their connectors. The caller holds the row locks."""
-    db.session.execute(REFRESH_CONNECTOR_SUMMARIES, {"location_ids": list(location_ids)})
+    execute_without_orm(REFRESH_CONNECTOR_SUMMARIES, {"location_ids": list(location_ids)})

@@ -26,7 +26,7 @@ RECEIVER_BY_MODULE: dict[str, Callable[[Operator, dict[str, Any]], object]] = {
 
 def receive_document(operator: Operator, module: str, document: Any) -> None:
     key = OcpiObjectKey.model_validate(document)
-    if not has_party(operator, key.country_code, key.party_id):
+    if not has_party(operator.id, key.country_code, key.party_id):
         message = f"party={key.country_code}/{key.party_id} is not in the operator's credentials"
         raise OcpiError(OcpiStatus.INVALID_PARAMETERS, message)
     RECEIVER_BY_MODULE[module](operator, document)

@@ -191,6 +191,13 @@ def test_patch_of_an_omitted_child_returns_404(operator_client, url, evses):
     assert operator_client.patch(url, json={"last_updated": LATER}).status_code == 404
 
 
+@pytest.mark.parametrize(("url", "expected_count"), [(EVSE_URL, 0), (f"{EVSE_URL}9", 1)])
+def test_only_a_refused_patch_is_logged(operator_client, caplog, url, expected_count):
+    operator_client.patch(url, json=CHARGING_PATCH)
+
+    assert caplog.text.count("'method': 'PATCH'") == expected_count
+
+
 def test_status_patch_executes_four_queries(operator_client):
     with record_queries() as statements:
         operator_client.patch(EVSE_URL, json=CHARGING_PATCH)

@@ -1,12 +1,13 @@
 from apiflask import APIBlueprint
 from flask import Response
 
+from ritpas.core.logs import skip_request_log
 from ritpas.locations import ocpi_receiver
 from ritpas.locations.ocpi_receiver import ObjectPath
 from ritpas.webhooks.ocpi.transport import (
     build_ocpi_response,
     check_identifiers,
-    get_current_operator,
+    get_current_operator_id,
     read_json_object,
     read_patch_object,
 )
@@ -25,14 +26,16 @@ def get_object(**segments: str) -> Response:
 def put_object(**segments: str) -> Response:
     path, document = ObjectPath(**segments), read_json_object()
     check_identifiers(document, **path.get_identifiers())
-    ocpi_receiver.put_object(get_current_operator(), path, document)
+    ocpi_receiver.put_object(get_current_operator_id(), path, document)
     return build_ocpi_response()
 
 
 def patch_object(**segments: str) -> Response:
     path, changes = ObjectPath(**segments), read_patch_object()
     check_identifiers(changes, **path.get_identifiers())
-    ocpi_receiver.patch_object(get_current_operator(), path, changes)
+    ocpi_receiver.patch_object(get_current_operator_id(), path, changes)
+    # Status updates arrive by the hundreds per second.
+    skip_request_log()
     return build_ocpi_response()
 
 

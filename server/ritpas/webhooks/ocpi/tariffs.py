@@ -6,7 +6,7 @@ from ritpas.locations.ocpi_ids import derive_tariff_id
 from ritpas.webhooks.ocpi.transport import (
     build_ocpi_response,
     check_identifiers,
-    get_current_operator,
+    get_current_operator_id,
     read_json_object,
     read_patch_object,
 )
@@ -30,7 +30,7 @@ def write_tariff(country_code: str, party_id: str, ocpi_id: str) -> Response:
     else:
         document = read_json_object()
     check_identifiers(document, country_code=country_code, party_id=party_id, id=ocpi_id)
-    ocpi_receiver.put_tariff(get_current_operator(), document)
+    ocpi_receiver.put_tariff(get_current_operator_id(), document)
     return build_ocpi_response()
 
 

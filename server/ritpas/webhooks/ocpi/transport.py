@@ -3,6 +3,7 @@
 import base64
 from http import HTTPStatus
 from typing import Any, cast
+from uuid import UUID
 
 from flask import Response, g, jsonify, request
 from pydantic_core import to_jsonable_python
@@ -11,7 +12,7 @@ from ritpas.core.clock import get_current_time
 from ritpas.operators.errors import OcpiError, OcpiStatus
 from ritpas.operators.models import Operator
 from ritpas.operators.ocpi_types import format_ocpi_timestamp
-from ritpas.operators.queries import find_caller, has_party
+from ritpas.operators.queries import find_caller, find_operator_by_token, has_party
 
 HANDSHAKE_BLUEPRINTS = frozenset({"ocpi.versions", "ocpi.credentials"})
 
@@ -44,6 +45,11 @@ def list_candidate_tokens() -> list[str]:
         return [value]
 
 
+def build_invalid_token_error() -> OcpiError:
+    message = "the credentials token is missing or not valid for this module"
+    return OcpiError(OcpiStatus.CLIENT_ERROR, message, HTTPStatus.UNAUTHORIZED)
+
+
 def build_foreign_party_error(country_code: str, party_id: str) -> OcpiError:
     message = f"party={country_code}/{party_id} is not in your credentials"
     return OcpiError(OcpiStatus.INVALID_PARAMETERS, message, HTTPStatus.NOT_FOUND)
@@ -54,23 +60,28 @@ def authorize_operator() -> None:
     segments = request.view_args or {}
     country_code, party_id = segments.get("country_code", ""), segments.get("party_id", "")
     caller = find_caller(list_candidate_tokens(), country_code, party_id)
-    if caller is None or not (
-        caller.operator.registered_at or request.blueprint in HANDSHAKE_BLUEPRINTS
-    ):
-        message = "the credentials token is missing or not valid for this module"
-        raise OcpiError(OcpiStatus.CLIENT_ERROR, message, HTTPStatus.UNAUTHORIZED)
+    if caller is None or not (caller.is_registered or request.blueprint in HANDSHAKE_BLUEPRINTS):
+        raise build_invalid_token_error()
     if "party_id" in segments and not caller.has_party:
         raise build_foreign_party_error(country_code, party_id)
-    g.operator = caller.operator
+    g.operator_id = caller.operator_id
+
+
+def get_current_operator_id() -> UUID:
+    return cast(UUID, g.operator_id)
 
 
 def get_current_operator() -> Operator:
+    """Load by token, because a concurrent handshake may have replaced it since authorization."""
+    g.operator = g.get("operator") or find_operator_by_token(list_candidate_tokens())
+    if g.operator is None:
+        raise build_invalid_token_error()
     return cast(Operator, g.operator)
 
 
 def check_party(country_code: str, party_id: str) -> None:
     """Answer 404 unless the party is in the caller's credentials."""
-    if not has_party(get_current_operator(), country_code, party_id):
+    if not has_party(get_current_operator_id(), country_code, party_id):
         raise build_foreign_party_error(country_code, party_id)
 
 
