@@ -39,6 +39,9 @@ export default function useTripRoute(trip) {
       reply && {
         ...reply,
         stops: hasLoadedStops ? filterByTypes(reply.stops, types) : [],
+        corridorPoints: hasLoadedStops
+          ? filterByTypes(reply.corridorPoints, types)
+          : [],
       },
     [reply, hasLoadedStops, types],
   );

@@ -4,17 +4,28 @@ import {
   getBboxWidthMeters,
   getLongitudeScale,
   getPointKey,
+  isInBbox,
   isNearLine,
 } from './mapGeometry';
 
 // The space that a marker takes on the screen, in points.
 const LOCATION_SIZE = { width: 68, height: 30 };
 const CLUSTER_SIZE = { width: 36, height: 36 };
+const DOT_SIZE = { width: 14, height: 14 };
 const CLUSTER_GAP = 14;
+// Dots are in driving order, so one can only overlap the last few before it.
+const DOT_NEIGHBOR_COUNT = 10;
 
 export const isCluster = marker => marker.locationCount !== undefined;
 
-const getSize = marker => (marker.locations ? LOCATION_SIZE : CLUSTER_SIZE);
+export const isCorridorDot = marker => marker.locationType !== undefined;
+
+function getSize(marker) {
+  if (marker.variant === 'compact') {
+    return DOT_SIZE;
+  }
+  return marker.locations ? LOCATION_SIZE : CLUSTER_SIZE;
+}
 
 // The order decides which of two overlapping markers keeps its label, so it must survive a pan.
 const compareLocations = (first, second) =>
@@ -74,12 +85,46 @@ function isOnRoute(marker, { coordinates, corridorMeters, stops }) {
   return fitsCorridor && isNearLine(marker, coordinates, corridorMeters);
 }
 
+/** Returns a dot for each location near the route that no highlighted marker stands for. */
+function layOutCorridorDots({ route, bbox, degreesPerPoint }, markers) {
+  // Thinned along the whole route, so that a pan does not change which dots remain.
+  const dots = [];
+  for (const { type, lat, lon } of route.corridorPoints) {
+    const id = `corridor/${getPointKey({ lat, lon })}`;
+    const dot = { id, lat, lon, locationType: type, variant: 'compact' };
+    const neighbors = dots.slice(-DOT_NEIGHBOR_COUNT);
+    if (!neighbors.some(other => areOverlapping(other, dot, degreesPerPoint))) {
+      dots.push(dot);
+    }
+  }
+  const isCovered = dot =>
+    markers.some(
+      marker =>
+        marker.variant !== 'dimmed' &&
+        (areOverlapping(marker, dot, degreesPerPoint) ||
+          (isCluster(marker) && isInBbox(dot, marker.bbox))),
+    );
+  return dots.filter(dot => isInBbox(dot, bbox) && !isCovered(dot));
+}
+
 /**
- * Returns the markers to draw: clusters, and `{id, lat, lon, locations}` for each coordinate.
- * Overlapping clusters merge. `variant` is 'dimmed' away from `route`, 'compact' where a label
- * would cover another marker, and otherwise 'full'.
+ * Returns the markers to draw: clusters, `{id, lat, lon, locations}` for each coordinate, and
+ * corridor dots. Overlapping clusters merge. `variant` is 'dimmed' away from `route`, 'compact'
+ * where a label would cover another marker, and otherwise 'full'.
  */
-export function layOutMarkers({ locations, clusters, route, degreesPerPoint }) {
+export function layOutMarkers(view) {
+  const markers = layOutLocationsAndClusters(view);
+  return view.route
+    ? [...markers, ...layOutCorridorDots(view, markers)]
+    : markers;
+}
+
+function layOutLocationsAndClusters({
+  locations,
+  clusters,
+  route,
+  degreesPerPoint,
+}) {
   const stops = route?.stops ?? [];
   const locationMarkers = groupByCoordinate([
     ...prioritizeStops(stops),

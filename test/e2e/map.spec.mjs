@@ -54,9 +54,12 @@ test('acceptance check 12: the route highlights stations and Navigate opens a ma
 
   await expect(page.getByTestId('route-line')).toBeVisible();
   await expect(
-    getMarkers(page, /Fuel station.*on your route/).first(),
+    getMarkers(page, /Fuel station, €.*on your route/).first(),
   ).toBeVisible();
-  await expect(getMarkers(page, 'away from your route').first()).toBeVisible();
+  await expect(
+    getMarkers(page, 'Fuel station, zoom in, on your route').nth(4),
+  ).toBeVisible();
+  await expect(getMarkers(page, /places, zoom in$/).first()).toBeVisible();
 
   await getButton(page, 'Navigate').click();
   await getButton(page, 'Google Maps').click();

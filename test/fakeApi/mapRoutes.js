@@ -41,6 +41,8 @@ export const createState = () => ({
   ],
   /** The members of `locations` that every route lists as its best stops, cheapest first. */
   routeStops: [],
+  /** The locations that every route has in its corridor, in driving order. */
+  corridorLocations: [],
 });
 
 const getMeters = (from, to) =>
@@ -157,6 +159,10 @@ export const handlers = {
         [destinationLon, destinationLat],
       ],
       corridorMeters: 2000,
+      corridorPoints: listSummaries(
+        request,
+        request.state.corridorLocations,
+      ).map(({ type, lat, lon }) => ({ type, lat, lon })),
       stops: listSummaries(request, request.state.routeStops).map(
         (summary, index) => ({
           ...summary,

@@ -1,4 +1,4 @@
-import { layOutMarkers } from '../../src/utils/markerLayout';
+import { isCorridorDot, layOutMarkers } from '../../src/utils/markerLayout';
 
 const ROUTE = {
   coordinates: [
@@ -6,6 +6,7 @@ const ROUTE = {
     [5, 53],
   ],
   corridorMeters: 2000,
+  corridorPoints: [],
   stops: [],
 };
 
@@ -23,6 +24,7 @@ const layOutAtCityScale = input =>
   layOutMarkers({
     locations: [],
     clusters: [],
+    bbox: [4.9, 51.9, 5.1, 52.1],
     degreesPerPoint: 0.0001,
     ...input,
   });
@@ -108,5 +110,44 @@ test('overlapping fuel and charge stops alternate in keeping their label', () =>
     firstCharge: 'compact',
     secondFuel: 'compact',
     secondCharge: 'full',
+  });
+});
+
+describe('corridor dots', () => {
+  function listDotLongitudes(longitudes, input) {
+    const corridorPoints = longitudes.map(lon => ({
+      type: 'fuel',
+      lat: 52,
+      lon,
+    }));
+    return layOutAtCityScale({ route: { ...ROUTE, corridorPoints }, ...input })
+      .filter(isCorridorDot)
+      .map(dot => dot.lon);
+  }
+
+  test('a location in a dimmed cluster has a dot', () => {
+    const clusters = [createCluster('wide', 5, 900, 0.5)];
+
+    expect(listDotLongitudes([5], { clusters })).toEqual([5]);
+  });
+
+  test('a location in a highlighted cluster has none', () => {
+    const clusters = [createCluster('narrow', 5, 3)];
+
+    expect(listDotLongitudes([5.015], { clusters })).toEqual([]);
+  });
+
+  test('a location with its own marker has none', () => {
+    const locations = [createStation('a', 5)];
+
+    expect(listDotLongitudes([5], { locations })).toEqual([]);
+  });
+
+  test('overlapping dots leave the first', () => {
+    expect(listDotLongitudes([5, 5.001, 5.002])).toEqual([5, 5.002]);
+  });
+
+  test('a location outside the viewport has none', () => {
+    expect(listDotLongitudes([5], { bbox: [6, 52, 6.2, 52.2] })).toEqual([]);
   });
 });

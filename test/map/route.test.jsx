@@ -9,8 +9,10 @@ import {
 import { advanceTime, triggerEvent } from '../renderApp';
 import { pressButton, pressControl } from '../userActions';
 import {
+  getMarker,
   listMarkerTitles,
   listRowLabels,
+  moveMap,
   planRoute,
   renderMapInUtrecht,
 } from './mapActions';
@@ -72,6 +74,42 @@ test('a narrowed region hides its stops even if they fail to load again', async 
   await triggerEvent(() => api.emit('invalidate', { tags: ['Policy', 'Geo'] }));
 
   expect(listRowLabels()).toEqual([]);
+});
+
+describe('in the overview', () => {
+  const STATION_POSITION = { lat: 51.765, lon: 5.29 };
+  const DOT_LABEL = 'Fuel station, zoom in, on your route';
+
+  async function renderOverview() {
+    const api = createFakeApi();
+    api.state.corridorLocations = [createFuelStation(STATION_POSITION)];
+    const app = await renderMapInUtrecht({ api });
+    await planRoute(app.user);
+    await moveMap(STATION_POSITION, 1);
+    return app;
+  }
+
+  test('pressing a highlighted station zooms in on it', async () => {
+    const { user, platform } = await renderOverview();
+
+    await user.press(getMarker(DOT_LABEL));
+
+    const [region] = platform.controls.mapCamera.animateToRegion.mock.lastCall;
+    expect(region).toMatchObject({
+      latitude: 51.765,
+      longitude: 5.29,
+      longitudeDelta: 0.04,
+    });
+  });
+
+  test('a deselected service loses its highlights before the reply', async () => {
+    const { api, user } = await renderOverview();
+    api.setLatency(3000, 'getRoute');
+
+    await pressControl(user, 'checkbox', 'Fuel');
+
+    expect(screen.queryByLabelText(DOT_LABEL)).toBeNull();
+  });
 });
 
 test('the padding around a route leaves room in a low window', async () => {

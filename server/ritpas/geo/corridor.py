@@ -34,6 +34,8 @@ CANDIDATES_QUERY = FilteredQuery(
 
 class CorridorLocation(NamedTuple):
     serial_number: int
+    lat: float
+    lon: float
     meters_along_route: float
     meters_from_route: float
     cents_per_litre: float | None
@@ -106,7 +108,9 @@ def list_corridor_locations(
 
     # Boxes overlap, so a location can occur once per part. The nearest part counts.
     nearest_by_serial_number: dict[int, CorridorLocation] = {}
-    candidates = map(CorridorLocation, serial_numbers, meters_along, meters_from, prices)
+    candidates = map(
+        CorridorLocation, serial_numbers, lats, lons, meters_along, meters_from, prices
+    )
     for candidate in sorted(candidates, key=attrgetter("meters_from_route")):
         if candidate.meters_from_route <= radius_meters:
             nearest_by_serial_number.setdefault(candidate.serial_number, candidate)

@@ -8,10 +8,11 @@ import structlog
 from ritpas.clients.registry import get_clients
 from ritpas.clients.valhalla import Route, ValhallaError
 from ritpas.core.database import release_connection
+from ritpas.geo.candidates import ROUTE_CORRIDOR_METERS, build_corridor_points, list_candidates
 from ritpas.geo.corridor import RouteLine
 from ritpas.geo.errors import RouteNotFoundError, RouteTooLongError, RoutingUnavailableError
 from ritpas.geo.schemas import RouteResponse
-from ritpas.geo.stops import ROUTE_CORRIDOR_METERS, list_best_stops
+from ritpas.geo.stops import list_best_stops
 from ritpas.locations.filters import LocationFilter
 from ritpas.locations.geometry import Position
 
@@ -46,10 +47,15 @@ def plan_route(
     route = fetch_route(origin, destination)
     route_line = RouteLine(route.positions)
     duration = timedelta(seconds=route.duration_seconds)
+    candidates_by_type = {
+        location_type: list_candidates(route_line, location_type, location_filter)
+        for location_type in location_filter.types
+    }
     return RouteResponse(
         distance_meters=route.distance_meters,
         duration_seconds=route.duration_seconds,
         coordinates=np.c_[route_line.lons, route_line.lats].tolist(),
         corridor_meters=ROUTE_CORRIDOR_METERS,
-        stops=list_best_stops(route_line, duration, location_filter),
+        corridor_points=build_corridor_points(candidates_by_type, route_line.length_meters),
+        stops=list_best_stops(route_line, duration, candidates_by_type, location_filter),
     )

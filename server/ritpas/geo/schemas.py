@@ -3,6 +3,7 @@ from typing import Annotated, Literal, Self
 from pydantic import Field, StringConstraints, model_validator
 
 from ritpas.core.schemas import QueryModel, ResponseModel
+from ritpas.locations.enums import LocationType
 from ritpas.locations.geometry import Latitude, Longitude
 from ritpas.locations.schemas import FilterQuery, LocationSummary
 
@@ -44,9 +45,18 @@ class RouteStop(LocationSummary):
     is_cheapest: bool = Field(description="Has the lowest of several prices of its type's stops.")
 
 
+class CorridorPoint(ResponseModel):
+    type: LocationType
+    lat: float
+    lon: float
+
+
 class RouteResponse(ResponseModel):
     distance_meters: int
     duration_seconds: int
     coordinates: list[list[float]] = Field(description="[lon, lat] pairs, within 10 m of the road.")
     corridor_meters: int = Field(description="Markers this close to the line are on the route.")
+    corridor_points: list[CorridorPoint] = Field(
+        description="The locations from which the stops were selected, in driving order."
+    )
     stops: list[RouteStop] = Field(description="In driving order.")

@@ -12,18 +12,16 @@ from heapq import nsmallest
 from operator import attrgetter
 
 from ritpas.core.clock import get_current_time
-from ritpas.geo.corridor import CorridorLocation, RouteLine, list_corridor_locations
+from ritpas.geo.candidates import PARKING_TYPES, CandidatesByType
+from ritpas.geo.corridor import CorridorLocation, RouteLine
 from ritpas.geo.schemas import RouteStop
 from ritpas.locations.enums import LocationType
-from ritpas.locations.filters import FAST_CHARGER_KW, LocationFilter
+from ritpas.locations.filters import LocationFilter
 from ritpas.locations.models import Location
 from ritpas.locations.opening_hours import get_opening_state
 from ritpas.locations.queries import SELECT_BY_SERIAL_NUMBER, FilteredQuery
 from ritpas.locations.summaries import SummaryRow, summarize_locations
 
-ROUTE_CORRIDOR_METERS = 2000
-# Slow chargers are so numerous that the ones beside the road suffice.
-SLOW_CHARGER_CORRIDOR_METERS = 250
 SECTION_METERS = 50_000
 MIN_SECTION_COUNT = 2
 MAX_SECTION_COUNT = 6
@@ -31,7 +29,6 @@ SHORTLIST_SIZE = 5
 # Larger, because a charger's price and availability are read only for the shortlist.
 CHARGER_SHORTLIST_SIZE = 10
 REPEATED_TYPES = frozenset({LocationType.FUEL, LocationType.CHARGE})
-PARKING_TYPES = frozenset({LocationType.PARK_ZONE, LocationType.GARAGE})
 
 TYPICAL_QUANTITY_BY_UNIT = {"litre": 40, "kwh": 40, "hour": 2}
 DETOUR_CENTS_PER_METER = 0.15
@@ -76,7 +73,6 @@ class StopSelector:
         location_type: LocationType,
         location_filter: LocationFilter,
     ) -> None:
-        self._route_line = route_line
         self._length_meters = max(route_line.length_meters, 1)
         self._duration = duration
         self._filter = replace(location_filter, types=(location_type,))
@@ -87,9 +83,9 @@ class StopSelector:
         is_charger = location_type == LocationType.CHARGE
         self._shortlist_size = CHARGER_SHORTLIST_SIZE if is_charger else SHORTLIST_SIZE
 
-    def select_stops(self) -> list[RouteStop]:
+    def select_stops(self, candidates: list[CorridorLocation]) -> list[RouteStop]:
         stop_by_section: dict[int, RouteStop] = {}
-        for stop, row in self._rank_candidates(self._build_shortlist()):
+        for stop, row in self._rank_candidates(self._build_shortlist(candidates)):
             section_index = self._get_section_index(stop)
             if (
                 section_index not in stop_by_section
@@ -101,23 +97,7 @@ class StopSelector:
         mark_cheapest_stops(stops)
         return stops
 
-    def _list_candidates(self) -> list[CorridorLocation]:
-        line = self._route_line
-        if self._is_parking:
-            # `meters_from_route` becomes the walking distance to the destination.
-            destination = RouteLine([(line.lats[-1], line.lons[-1])] * 2)
-            candidates = list_corridor_locations(destination, ROUTE_CORRIDOR_METERS, self._filter)
-            return [item._replace(meters_along_route=line.length_meters) for item in candidates]
-        if not self._filter.includes_slow_chargers:
-            return list_corridor_locations(line, ROUTE_CORRIDOR_METERS, self._filter)
-        fast_filter = replace(self._filter, min_kw=FAST_CHARGER_KW)
-        return (
-            list_corridor_locations(line, ROUTE_CORRIDOR_METERS, fast_filter)
-            or list_corridor_locations(line, SLOW_CHARGER_CORRIDOR_METERS, self._filter)
-            or list_corridor_locations(line, ROUTE_CORRIDOR_METERS, self._filter)
-        )
-
-    def _build_shortlist(self) -> dict[int, CorridorLocation]:
+    def _build_shortlist(self, candidates: list[CorridorLocation]) -> dict[int, CorridorLocation]:
         """Keep each section's best candidates by the costs that need no tariff lookup."""
 
         def estimate_cents(candidate: CorridorLocation) -> float:
@@ -125,7 +105,6 @@ class StopSelector:
             fuel_cents = cents_per_litre * TYPICAL_QUANTITY_BY_UNIT["litre"]
             return fuel_cents + self._compute_distance_cents(candidate)
 
-        candidates = self._list_candidates()
         highest_price = max((candidate.cents_per_litre or 0 for candidate in candidates), default=0)
         unknown_cents_per_litre = highest_price * UNKNOWN_PRICE_FACTOR
         candidates_by_section = defaultdict(list)
@@ -182,13 +161,13 @@ class StopSelector:
 
 
 def list_best_stops(
-    route_line: RouteLine, duration: timedelta, location_filter: LocationFilter
+    route_line: RouteLine,
+    duration: timedelta,
+    candidates_by_type: CandidatesByType,
+    location_filter: LocationFilter,
 ) -> list[RouteStop]:
-    stops = [
-        stop
-        for location_type in location_filter.types
-        for stop in StopSelector(
-            route_line, duration, location_type, location_filter
-        ).select_stops()
-    ]
+    stops = []
+    for location_type, candidates in candidates_by_type.items():
+        selector = StopSelector(route_line, duration, location_type, location_filter)
+        stops += selector.select_stops(candidates)
     return sorted(stops, key=attrgetter("meters_along_route"))

@@ -3,6 +3,7 @@ from datetime import UTC, datetime
 import httpx
 import pytest
 
+from ritpas.geo import candidates
 from tests.factories.accounts import UserFactory
 from tests.factories.locations import (
     ChargeLocationFactory,
@@ -65,6 +66,45 @@ def test_stops_lie_within_2_km_of_the_route(client):
 
     assert stop["metersFromRoute"] == pytest.approx(1990, abs=2)
     assert stop["metersAlongRoute"] == pytest.approx(20_000, rel=0.01)
+
+
+def list_corridor_positions(client):
+    return [(point["lat"], point["lon"]) for point in client.get(ROUTE_URL).json["corridorPoints"]]
+
+
+def approximate_position(along_km, offset_meters):
+    return pytest.approx(tuple(get_route_position(along_km, offset_meters).values()), abs=1e-5)
+
+
+def test_corridor_points_are_all_stations_within_2_km_in_driving_order(client):
+    for along_km, offset_meters in [(21, 0), (20, 1990), (22, 2010), (19, -500)]:
+        create_station("station", along_km, offset_meters)
+
+    assert list_corridor_positions(client) == [
+        approximate_position(19, -500),
+        approximate_position(20, 1990),
+        approximate_position(21, 0),
+    ]
+
+
+def test_corridor_points_beyond_the_limit_are_the_nearest_per_stretch(client, monkeypatch):
+    monkeypatch.setattr(candidates, "MAX_POINT_COUNT_PER_TYPE", 3)
+    for along_km, offset_meters in [(10, 900), (20, 100), (30, 500), (100, 1500)]:
+        create_station("station", along_km, offset_meters)
+
+    assert list_corridor_positions(client) == [
+        approximate_position(20, 100),
+        approximate_position(100, 1500),
+    ]
+
+
+def test_corridor_points_follow_the_filters(client):
+    create_station("station", 10)
+    create_charger("charger")
+
+    [point] = client.get(f"{ROUTE_URL}&types=charge").json["corridorPoints"]
+
+    assert point["type"] == "charge"
 
 
 def test_stops_are_spread_along_the_route(client):

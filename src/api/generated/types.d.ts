@@ -524,6 +524,11 @@ export type StartSessionRequest = {
   endsAt?: string | null;
 };
 export type LocationType = "fuel" | "charge" | "park_zone" | "garage" | "wash";
+export type CorridorPoint = {
+  type: LocationType;
+  lat: number;
+  lon: number;
+};
 export type Network = "discount" | "extended" | "standalone" | "none";
 export type Price = {
   cents: number;
@@ -559,6 +564,8 @@ export type RouteResponse = {
   coordinates: number[][];
   /** Markers this close to the line are on the route. */
   corridorMeters: number;
+  /** The locations from which the stops were selected, in driving order. */
+  corridorPoints: CorridorPoint[];
   /** In driving order. */
   stops: RouteStop[];
 };

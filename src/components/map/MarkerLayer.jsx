@@ -4,14 +4,21 @@ import { useWindowDimensions } from 'react-native';
 import useFormatters from '../../hooks/useFormatters';
 import useLocationTexts from '../../hooks/useLocationTexts';
 import { joinTexts } from '../../utils/joinTexts';
-import { getMarkerAppearance } from '../../utils/locationAppearance';
-import { isCluster, layOutMarkers } from '../../utils/markerLayout';
+import {
+  getMarkerAppearance,
+  getTypeAppearance,
+} from '../../utils/locationAppearance';
+import {
+  isCluster,
+  isCorridorDot,
+  layOutMarkers,
+} from '../../utils/markerLayout';
 import MapMarker from './MapMarker';
 
 // The native map removes and adds again a marker whose index among its siblings changes.
 const compareIds = (first, second) => (first.id < second.id ? -1 : 1);
 
-/** `onPress` receives a cluster, or `{locations}` with all locations at the pressed coordinate. */
+/** `onPress` receives a cluster, a corridor dot, or `{locations}` with all locations at a coordinate. */
 export default function MarkerLayer({
   bbox,
   locations,
@@ -25,10 +32,10 @@ export default function MarkerLayer({
   const degreesPerPoint = (bbox[2] - bbox[0]) / useWindowDimensions().width;
   const markers = useMemo(
     () =>
-      layOutMarkers({ locations, clusters, route, degreesPerPoint }).sort(
+      layOutMarkers({ locations, clusters, route, bbox, degreesPerPoint }).sort(
         compareIds,
       ),
-    [locations, clusters, route, degreesPerPoint],
+    [locations, clusters, route, bbox, degreesPerPoint],
   );
 
   const pressHandlerRef = useRef(null);
@@ -66,13 +73,31 @@ export default function MarkerLayer({
     };
   }
 
-  return markers.map(marker => {
-    const { id, lat, lon, variant } = marker;
-    const { description, ...appearance } = isCluster(marker)
+  function describeMarker(marker) {
+    if (isCorridorDot(marker)) {
+      const typeName = t(`types.${marker.locationType}`);
+      return {
+        tone: getTypeAppearance(marker.locationType).tone,
+        description: t('markers.corridorDot', { typeName }),
+      };
+    }
+    return isCluster(marker)
       ? describeCluster(marker)
       : describeLocations(marker.locations);
-    const routeState =
-      route && t(variant === 'dimmed' ? 'markers.offRoute' : 'markers.onRoute');
+  }
+
+  function describeRouteState(marker) {
+    if (marker.variant !== 'dimmed') {
+      return t('markers.onRoute');
+    }
+    // A dimmed cluster can be partly on the route.
+    return isCluster(marker) ? null : t('markers.offRoute');
+  }
+
+  return markers.map(marker => {
+    const { id, lat, lon, variant } = marker;
+    const { description, ...appearance } = describeMarker(marker);
+    const routeState = route && describeRouteState(marker);
     return (
       <MapMarker
         key={id}

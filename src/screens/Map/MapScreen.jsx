@@ -24,7 +24,10 @@ import usePosition from '../../hooks/usePosition';
 import useTripRoute from '../../hooks/useTripRoute';
 import useViewportLocations from '../../hooks/useViewportLocations';
 import { selectTrip } from '../../store/slices/tripSlice';
-import { isCluster } from '../../utils/markerLayout';
+import { isCluster, isCorridorDot } from '../../utils/markerLayout';
+
+// About 3 km, at which most locations have their own marker.
+const CORRIDOR_DOT_SPAN_DEGREES = 0.04;
 
 export default function MapScreen({ navigation }) {
   const { t } = useTranslation('map');
@@ -52,6 +55,12 @@ export default function MapScreen({ navigation }) {
     if (isCluster(marker)) {
       const [minLon, , maxLon] = marker.bbox;
       camera.centerOnPoint(marker, { spanDegrees: maxLon - minLon });
+    } else if (isCorridorDot(marker)) {
+      const spanDegrees = Math.min(
+        CORRIDOR_DOT_SPAN_DEGREES,
+        (camera.bbox[2] - camera.bbox[0]) / 2,
+      );
+      camera.centerOnPoint(marker, { spanDegrees });
     } else if (marker.locations.length > 1) {
       setChooser({ isVisible: true, locations: marker.locations });
     } else {
