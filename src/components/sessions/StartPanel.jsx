@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SIZE } from '../../config/theme';
 import useBudget from '../../hooks/useBudget';
+import useCurrentStartError from '../../hooks/useCurrentStartError';
 import useHasLargeText from '../../hooks/useHasLargeText';
 import useIsOnline from '../../hooks/useIsOnline';
 import Divider from '../common/Divider';
@@ -17,12 +18,13 @@ export default function StartPanel({
   navigateButton,
   startIcon,
   isStarting,
-  error,
+  error: lastError,
   onStart,
   children,
 }) {
   const { t } = useTranslation('sessions');
   const budget = useBudget(type);
+  const error = useCurrentStartError(type, lastError);
   const hasLargeText = useHasLargeText();
   const isOnline = useIsOnline();
 
