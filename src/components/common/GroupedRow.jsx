@@ -9,8 +9,8 @@ export default function GroupedRow({ isFirst, isLast, children }) {
 
   return (
     <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <Divider />}
       {children}
+      {!isFirst && <Divider style={styles.divider} />}
     </View>
   );
 }
@@ -21,6 +21,8 @@ const createStyles = ({ colors }) =>
       marginHorizontal: SIZE.screenPadding,
       backgroundColor: colors.surface,
     },
+    // Takes no height: FlashList ignores a change of one point when a new row becomes the first.
+    divider: { position: 'absolute', top: 0, right: 0, left: 0 },
     first: {
       borderTopLeftRadius: RADIUS.card,
       borderTopRightRadius: RADIUS.card,
