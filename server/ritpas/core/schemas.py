@@ -12,18 +12,20 @@ class RequestModel(BaseModel):
 
 
 class QueryModel(RequestModel):
-    """A query string. A `list` field collects repeated parameters (`types=fuel&types=charge`)."""
+    """A query string. A `list` field takes `types=fuel&types=charge` or `types=fuel,charge`."""
 
     @model_validator(mode="before")
     @classmethod
     def collect_repeated_parameters(cls, values: dict[str, Any]) -> dict[str, Any]:
         # APIFlask passes only the first value of each parameter.
-        repeated_values = {
-            field.alias: request.args.getlist(field.alias)
-            for field in cls.model_fields.values()
-            if field.alias in values and get_origin(field.annotation) is list
-        }
-        return values | repeated_values
+        values = dict(values)
+        for field in cls.model_fields.values():
+            if field.alias in values and get_origin(field.annotation) is list:
+                del values[field.alias]
+                # An empty parameter leaves the field's default.
+                if text := ",".join(filter(None, request.args.getlist(field.alias))):
+                    values[field.alias] = text.split(",")
+        return values
 
 
 class ResponseModel(BaseModel):

@@ -96,6 +96,8 @@ def test_invalid_bbox_returns_422(client, bbox):
         ("", ["fuel", "park_zone"]),
         ("types=park_zone&types=garage&types=park_zone", ["park_zone"]),
         ("types=garage", []),
+        ("types=garage,park_zone", ["park_zone"]),
+        ("types=", ["fuel", "park_zone"]),
     ],
 )
 def test_types_are_limited_to_the_services_of_the_policy(filters, expected_types):
