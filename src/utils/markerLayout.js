@@ -13,8 +13,6 @@ const LOCATION_SIZE = { width: 68, height: 30 };
 const CLUSTER_SIZE = { width: 36, height: 36 };
 const DOT_SIZE = { width: 14, height: 14 };
 const CLUSTER_GAP = 14;
-// Dots are in driving order, so one can only overlap the last few before it.
-const DOT_NEIGHBOR_COUNT = 10;
 
 export const isCluster = marker => marker.locationCount !== undefined;
 
@@ -85,18 +83,29 @@ function isOnRoute(marker, { coordinates, corridorMeters, stops }) {
   return fitsCorridor && isNearLine(marker, coordinates, corridorMeters);
 }
 
-/** Returns a dot for each location near the route that no highlighted marker stands for. */
-function layOutCorridorDots({ route, bbox, degreesPerPoint }, markers) {
-  // Thinned along the whole route, so that a pan does not change which dots remain.
-  const dots = [];
-  for (const { type, lat, lon } of route.corridorPoints) {
-    const id = `corridor/${getPointKey({ lat, lon })}`;
-    const dot = { id, lat, lon, locationType: type, variant: 'compact' };
-    const neighbors = dots.slice(-DOT_NEIGHBOR_COUNT);
+function removeOverlappingDots(dots, degreesPerPoint) {
+  // A row is at least as high as a dot, so only those of adjacent rows can overlap.
+  const dotsByRow = new Map();
+  const getRowDots = row => dotsByRow.get(row) ?? [];
+  for (const dot of dots) {
+    const row = Math.floor(dot.lat / (DOT_SIZE.height * degreesPerPoint));
+    const neighbors = [row - 1, row, row + 1].flatMap(getRowDots);
     if (!neighbors.some(other => areOverlapping(other, dot, degreesPerPoint))) {
-      dots.push(dot);
+      dotsByRow.set(row, [...getRowDots(row), dot]);
     }
   }
+  return [...dotsByRow.values()].flat();
+}
+
+/** Returns a dot for each location near the route that no highlighted marker stands for. */
+function layOutCorridorDots({ route, bbox, degreesPerPoint }, markers) {
+  const dots = route.corridorPoints.map(({ type, lat, lon }) => ({
+    id: `corridor/${getPointKey({ lat, lon })}`,
+    lat,
+    lon,
+    locationType: type,
+    variant: 'compact',
+  }));
   const isCovered = dot =>
     markers.some(
       marker =>
@@ -104,7 +113,10 @@ function layOutCorridorDots({ route, bbox, degreesPerPoint }, markers) {
         (areOverlapping(marker, dot, degreesPerPoint) ||
           (isCluster(marker) && isInBbox(dot, marker.bbox))),
     );
-  return dots.filter(dot => isInBbox(dot, bbox) && !isCovered(dot));
+  // Thinned along the whole route, so that a pan does not change which dots remain.
+  return removeOverlappingDots(dots, degreesPerPoint).filter(
+    dot => isInBbox(dot, bbox) && !isCovered(dot),
+  );
 }
 
 /**

@@ -147,6 +147,15 @@ describe('corridor dots', () => {
     expect(listDotLongitudes([5, 5.001, 5.002])).toEqual([5, 5.002]);
   });
 
+  test('a coordinate that recurs later in the list has one dot', () => {
+    const longitudes = Array.from(
+      { length: 20 },
+      (_, index) => 5 + index / 500,
+    );
+
+    expect(listDotLongitudes([...longitudes, 5])).toEqual(longitudes);
+  });
+
   test('a location outside the viewport has none', () => {
     expect(listDotLongitudes([5], { bbox: [6, 52, 6.2, 52.2] })).toEqual([]);
   });

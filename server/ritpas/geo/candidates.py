@@ -38,16 +38,17 @@ def list_candidates(
 
 
 def thin_candidates(
-    candidates: list[CorridorLocation], route_meters: float
+    location_type: LocationType, candidates: list[CorridorLocation], route_meters: float
 ) -> list[CorridorLocation]:
-    """Beyond the limit, keep the candidate nearest to the road in each stretch of equal length."""
-    if len(candidates) <= MAX_POINT_COUNT_PER_TYPE:
-        return candidates
-    stretch_meters = max(route_meters, 1) / (MAX_POINT_COUNT_PER_TYPE - 1)
-    nearest_by_stretch: dict[float, CorridorLocation] = {}
-    for candidate in sorted(candidates, key=attrgetter("meters_from_route")):
-        nearest_by_stretch.setdefault(candidate.meters_along_route // stretch_meters, candidate)
-    return list(nearest_by_stretch.values())
+    """Beyond the limit, keep the nearest parking, or the nearest candidate of each section."""
+    nearest_first = sorted(candidates, key=attrgetter("meters_from_route"))
+    if len(candidates) <= MAX_POINT_COUNT_PER_TYPE or location_type in PARKING_TYPES:
+        return nearest_first[:MAX_POINT_COUNT_PER_TYPE]
+    section_meters = max(route_meters, 1) / (MAX_POINT_COUNT_PER_TYPE - 1)
+    nearest_by_section: dict[float, CorridorLocation] = {}
+    for candidate in nearest_first:
+        nearest_by_section.setdefault(candidate.meters_along_route // section_meters, candidate)
+    return list(nearest_by_section.values())
 
 
 def build_corridor_points(
@@ -56,7 +57,7 @@ def build_corridor_points(
     typed_candidates = [
         (location_type, candidate)
         for location_type, candidates in candidates_by_type.items()
-        for candidate in thin_candidates(candidates, route_meters)
+        for candidate in thin_candidates(location_type, candidates, route_meters)
     ]
     typed_candidates.sort(key=lambda pair: pair[1].meters_along_route)
     return [

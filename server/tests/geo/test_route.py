@@ -87,7 +87,7 @@ def test_corridor_points_are_all_stations_within_2_km_in_driving_order(client):
     ]
 
 
-def test_corridor_points_beyond_the_limit_are_the_nearest_per_stretch(client, monkeypatch):
+def test_corridor_points_beyond_the_limit_are_the_nearest_per_section(client, monkeypatch):
     monkeypatch.setattr(candidates, "MAX_POINT_COUNT_PER_TYPE", 3)
     for along_km, offset_meters in [(10, 900), (20, 100), (30, 500), (100, 1500)]:
         create_station("station", along_km, offset_meters)
@@ -95,6 +95,17 @@ def test_corridor_points_beyond_the_limit_are_the_nearest_per_stretch(client, mo
     assert list_corridor_positions(client) == [
         approximate_position(20, 100),
         approximate_position(100, 1500),
+    ]
+
+
+def test_parking_points_beyond_the_limit_are_the_nearest(client, monkeypatch):
+    monkeypatch.setattr(candidates, "MAX_POINT_COUNT_PER_TYPE", 2)
+    for offset_meters in (900, 100, 500):
+        GarageFactory(**get_route_position(111, offset_meters))
+
+    assert list_corridor_positions(client) == [
+        approximate_position(111, 100),
+        approximate_position(111, 500),
     ]
 
 
