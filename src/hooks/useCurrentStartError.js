@@ -1,19 +1,24 @@
 import { useState } from 'react';
-import { isRefusal } from '../api/errors';
 import useBudget from './useBudget';
 import useOpenSessions from './useOpenSessions';
 
 /** Returns `error` until the used-up budget or the open session that caused it is gone. */
 export default function useCurrentStartError(type, error) {
-  const isBudgetExhausted = useBudget(type)?.availableCents <= 0;
-  const hasOpenSession = useOpenSessions()?.some(
-    session => session.type === type,
-  );
-  const isBlocked = isBudgetExhausted || hasOpenSession;
+  const budget = useBudget(type);
+  const openSessions = useOpenSessions();
+  const hasCause = {
+    budget_exhausted: budget?.availableCents <= 0,
+    session_already_open: openSessions?.some(session => session.type === type),
+  }[error?.code];
   // The cache can lag behind the refusal, so the cause must have been seen before it counts as gone.
-  const [blockedError, setBlockedError] = useState();
-  if (isBlocked && isRefusal(error) && error !== blockedError) {
-    setBlockedError(error);
+  const [confirmedError, setConfirmedError] = useState();
+  const [resolvedError, setResolvedError] = useState();
+
+  if (hasCause && error !== confirmedError) {
+    setConfirmedError(error);
   }
-  return !isBlocked && error === blockedError ? undefined : error;
+  if (!hasCause && error === confirmedError && error !== resolvedError) {
+    setResolvedError(error);
+  }
+  return error === resolvedError ? undefined : error;
 }

@@ -48,3 +48,18 @@ test('the refusal of a second session disappears when the first ends', async () 
 
   expect(screen.queryByText(/Stop that one first/)).toBeNull();
 });
+
+test('another refusal stays when an open session ends', async () => {
+  const api = createApiWithPlates();
+  addSession(api, 'park');
+  api.refuseOperation('startSession', {
+    status: 403,
+    code: 'budget_exhausted',
+  });
+  const { user } = await renderStartPanel('park', { api });
+  await pressButton(user, 'Start parking');
+
+  await pushUpdate(api, { state: 'ended', endedAt: new Date().toISOString() });
+
+  expect(screen.getByText(BUDGET_REFUSAL)).toBeOnTheScreen();
+});
