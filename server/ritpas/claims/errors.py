@@ -27,6 +27,12 @@ class ClaimNotReviewableError(ApiError):
     message = "This claim is not awaiting review."
 
 
+class ClaimAmountChangedError(ApiError):
+    status = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "claim_amount_changed"
+    message = "The amount of this claim has changed. Review it again."
+
+
 class InvalidReceiptError(ApiError):
     status = HTTPStatus.UNPROCESSABLE_ENTITY
     code = "invalid_receipt"

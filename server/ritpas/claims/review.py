@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from ritpas.claims.errors import ClaimNotReviewableError
+from ritpas.claims.errors import ClaimAmountChangedError, ClaimNotReviewableError
 from ritpas.claims.models import ClaimStatus, ExpenseClaim
 from ritpas.core.clock import get_current_time
 from ritpas.core.database import atomic, db, select_for_update
@@ -51,9 +51,9 @@ def check_reviewed_amount(claim: ExpenseClaim, reviewed_cents: int | None) -> No
     else:
         reviewed_amounts = {reviewed_cents}
     if reviewed_amounts - {claim.amount_cents}:
-        raise ClaimNotReviewableError(
-            f"This claim now has amountCents={claim.amount_cents}. "
-            "Review it again, and name that amount in the approval."
+        raise ClaimAmountChangedError(
+            f"This claim now has amount_cents={claim.amount_cents}. "
+            "Review it again, and pass that amount with the approval."
         )
 
 

@@ -88,7 +88,7 @@ def test_rejection_requires_a_reason(admin_client, claim_id):
 
 
 @pytest.mark.parametrize(("amount_cents", "expected_status"), [(1250, 200), (990, 422)])
-def test_approval_checks_the_named_amount(admin_client, claim_id, amount_cents, expected_status):
+def test_approval_checks_the_reviewed_amount(admin_client, claim_id, amount_cents, expected_status):
     response = admin_client.post(f"/admin/claims/{claim_id}/approve?amountCents={amount_cents}")
 
     assert response.status_code == expected_status

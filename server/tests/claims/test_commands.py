@@ -41,7 +41,7 @@ def test_approve_changes_the_status(client, claim, run_command):
 def test_approve_refuses_another_amount(claim, run_command):
     result = run_command("claims", "approve", str(claim.id), "--amount-cents", "990")
 
-    assert (result.exit_code, "amountCents=1250" in result.output) == (1, True)
+    assert (result.exit_code, "amount_cents=1250" in result.output) == (1, True)
 
 
 def test_reject_stores_the_reason(client, claim, run_command):

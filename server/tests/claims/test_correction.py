@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from ritpas.claims.errors import ClaimNotReviewableError
+from ritpas.claims.errors import ClaimAmountChangedError
 from ritpas.claims.review import approve_claim, reject_claim
 from tests.factories.claims import (
     OTHER_PHOTO,
@@ -71,10 +71,10 @@ def test_approval_settles_only_the_last_submission(client, claim_id):
 
 
 @pytest.mark.parametrize("reviewed_cents", [None, 1250])
-def test_approval_of_a_changed_claim_must_name_its_new_amount(client, claim_id, reviewed_cents):
+def test_approval_of_a_changed_claim_requires_its_new_amount(client, claim_id, reviewed_cents):
     resubmit_claim(client, claim_id)
 
-    with pytest.raises(ClaimNotReviewableError, match="amountCents=990"):
+    with pytest.raises(ClaimAmountChangedError, match="amount_cents=990"):
         approve_claim(claim_id, reviewed_cents)
 
 

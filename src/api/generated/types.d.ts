@@ -347,6 +347,7 @@ export type ErrorCode =
   | "charge_token_already_requested"
   | "charge_token_not_shipped"
   | "claim_already_submitted"
+  | "claim_amount_changed"
   | "claim_date_in_future"
   | "claim_date_too_old"
   | "claim_not_reviewable"
