@@ -130,7 +130,11 @@ def lock_location(path: ObjectPath) -> Document:
 def lock_child(path: ObjectPath, model: type[Evse | Connector], child_id: UUID) -> Document:
     """Lock the location and its child in one statement, and return the child's stored document."""
     parameters = {"location_id": path.location_id, "child_id": child_id}
-    document: Document | None = execute_without_orm(LOCK_CHILD_BY_MODEL[model], parameters).scalar()
+    statement = LOCK_CHILD_BY_MODEL[model]
+    document: Document | None = execute_without_orm(statement, parameters).scalar()
+    if document is None:
+        # Only a new snapshot has a child that the previous lock holder inserted.
+        document = execute_without_orm(statement, parameters).scalar()
     if document is None:
         raise build_not_found_error(model)
     return document

@@ -1,11 +1,15 @@
 from datetime import timedelta
 from functools import partial
+from threading import Event
 
 import pytest
 
 from ritpas.core.clock import get_current_time
+from ritpas.core.database import atomic
+from ritpas.locations.ocpi_receiver import ObjectPath, put_object
 from tests.factories.ocpi_documents import build_connector, build_evse, build_location, build_tariff
-from tests.support.concurrency import run_concurrently
+from tests.factories.operators import get_or_create_operator
+from tests.support.concurrency import is_lock_awaited, run_concurrently
 from tests.support.database import record_queries
 from tests.support.ocpi_locations import (
     CONNECTOR_URL,
@@ -17,6 +21,7 @@ from tests.support.ocpi_locations import (
     TARIFF_URL,
     get_first_connector,
 )
+from tests.support.polling import wait_until
 
 CHARGING_PATCH = {"status": "CHARGING", "last_updated": LATER}
 
@@ -189,6 +194,25 @@ def test_patch_of_an_omitted_child_returns_404(operator_client, url, evses):
     operator_client.put(LOCATION_URL, json=build_location(evses=evses))
 
     assert operator_client.patch(url, json={"last_updated": LATER}).status_code == 404
+
+
+def test_patch_finds_an_evse_that_was_added_while_it_waited(operator_client):
+    operator_id = get_or_create_operator().id
+    evse_inserted = Event()
+
+    @atomic()
+    def add_evse_while_patch_waits():
+        put_object(operator_id, ObjectPath("NL", "CPO", "L1", "E2"), build_evse(uid="E2"))
+        evse_inserted.set()
+        wait_until(is_lock_awaited)
+
+    def send_patch():
+        wait_until(evse_inserted.is_set)
+        return operator_client.patch(f"{LOCATION_URL}/E2", json=CHARGING_PATCH)
+
+    _, response = run_concurrently([add_evse_while_patch_waits, send_patch])
+
+    assert response.json["status_code"] == 1000
 
 
 @pytest.mark.parametrize(("url", "expected_count"), [(EVSE_URL, 0), (f"{EVSE_URL}9", 1)])

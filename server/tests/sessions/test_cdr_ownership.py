@@ -1,11 +1,9 @@
 """Which user a CDR is billed to."""
 
 import json
-from functools import partial
 from threading import Event
 
 import pytest
-from sqlalchemy import text
 
 from ritpas.accounts.models import User
 from ritpas.core.database import atomic, db, lock_row
@@ -13,13 +11,8 @@ from ritpas.memberships.service import delete_account
 from ritpas.sessions.cdrs import list_unbilled_cdrs
 from tests.factories.charge_tokens import ActiveTokenFactory
 from tests.sessions.support import ChargeOperatorApi, UserApi
-from tests.support.concurrency import run_concurrently
+from tests.support.concurrency import is_lock_awaited, run_concurrently
 from tests.support.polling import wait_until
-
-IS_BLOCKING_ANOTHER_CONNECTION = text(
-    "SELECT EXISTS (SELECT FROM pg_locks"
-    " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid)))"
-)
 
 
 @pytest.fixture
@@ -104,7 +97,7 @@ def test_cdr_that_arrives_during_account_deletion_is_billed(user, rfid_cpo):
         locked_user = db.session.get_one(User, user_id)
         lock_row(locked_user)
         user_locked.set()
-        wait_until(partial(db.session.scalar, IS_BLOCKING_ANOTHER_CONNECTION))
+        wait_until(is_lock_awaited)
         delete_account(locked_user)
 
     def push_cdr():

@@ -2,8 +2,20 @@ from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 
 from flask import current_app
+from sqlalchemy import text
 
 from ritpas.core.database import db
+
+SELECT_IS_BLOCKING = text("""
+    SELECT EXISTS (
+        SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))
+    )
+""")
+
+
+def is_lock_awaited():
+    """Whether another connection waits for a lock of the test's own transaction."""
+    return db.session.scalar(SELECT_IS_BLOCKING)
 
 
 def run_concurrently(functions):

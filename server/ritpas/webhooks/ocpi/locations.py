@@ -34,7 +34,7 @@ def patch_object(**segments: str) -> Response:
     path, changes = ObjectPath(**segments), read_patch_object()
     check_identifiers(changes, **path.get_identifiers())
     ocpi_receiver.patch_object(get_current_operator_id(), path, changes)
-    # Status updates arrive by the hundreds per second.
+    # At 200 status updates per second, these lines would be most of the log.
     skip_request_log()
     return build_ocpi_response()
 

@@ -1,4 +1,4 @@
-"""Keeps a burst of location and tariff pushes from taking a worker's CPU and connection pool."""
+"""Keeps a burst of Locations or Tariffs requests from taking a worker's CPU and connections."""
 
 from http import HTTPStatus
 from threading import BoundedSemaphore
