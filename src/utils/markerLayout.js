@@ -106,8 +106,12 @@ function layOutCorridorDots({ route, bbox, degreesPerPoint }, markers) {
     locationType: type,
     variant: 'compact',
   }));
+  // The origin's marker and the destination's pin.
+  const endMarkers = [route.coordinates[0], route.coordinates.at(-1)].map(
+    ([lon, lat]) => ({ lat, lon }),
+  );
   const isCovered = dot =>
-    markers.some(
+    [...endMarkers, ...markers].some(
       marker =>
         marker.variant !== 'dimmed' &&
         (areOverlapping(marker, dot, degreesPerPoint) ||

@@ -156,6 +156,13 @@ describe('corridor dots', () => {
     expect(listDotLongitudes([...longitudes, 5])).toEqual(longitudes);
   });
 
+  test.each([51, 53])('the end of the route at lat=%i has none', lat => {
+    const corridorPoints = [{ type: 'fuel', lat, lon: 5 }];
+    const route = { ...ROUTE, corridorPoints };
+
+    expect(layOutAtCityScale({ route, bbox: [4, 50, 6, 54] })).toEqual([]);
+  });
+
   test('a location outside the viewport has none', () => {
     expect(listDotLongitudes([5], { bbox: [6, 52, 6.2, 52.2] })).toEqual([]);
   });

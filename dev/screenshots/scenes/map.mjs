@@ -124,7 +124,7 @@ scene('route', async ({ app, backend, page, t, capture }) => {
   await app.setDeviceState({ position: { lat: 52.37, lon: 4.89 } });
   await planRoute(page, 'Eindhoven', prompt);
   await expect(
-    getMarkers(page, t('map:markers.onRoute')).nth(12),
+    getMarkers(page, t('map:markers.onRoute')).nth(6),
   ).toBeAttached();
   await capture('route');
 
