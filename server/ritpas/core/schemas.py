@@ -16,7 +16,7 @@ class QueryModel(RequestModel):
 
     @model_validator(mode="before")
     @classmethod
-    def collect_repeated_parameters(cls, values: dict[str, Any]) -> dict[str, Any]:
+    def collect_list_parameters(cls, values: dict[str, Any]) -> dict[str, Any]:
         # APIFlask passes only the first value of each parameter.
         values = dict(values)
         for field in cls.model_fields.values():
